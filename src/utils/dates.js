@@ -1,0 +1,33 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+// A calendar date is a yyyy-MM-dd string throughout the app, so dates compare as strings.
+
+/** Returns the calendar date at `instant` in the IANA `timezone`. */
+export function getLocalDate(timezone, instant = new Date()) {
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
+    timeZone: timezone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  })
+    .format(instant)
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Returns the number of days from `startDate` to `endDate`; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Returns 0 for a future `stockDate`, and for a queued draft that has none yet. */
+export function countDaysInStock(vehicle, localDate) {
+  return vehicle.stockDate ? Math.max(0, countDaysBetween(vehicle.stockDate, localDate)) : 0;
+}
+
+/** Formats a calendar date as "Mar 31, 2027". */
+export function formatDate(date) {
+  return format(parseISO(date), 'MMM d, yyyy');
+}

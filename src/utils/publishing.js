@@ -1,0 +1,59 @@
+import { hasValue } from './values';
+
+const REQUIRED_FIELD_NAMES = ['year', 'make', 'model', 'mileage', 'listPrice'];
+
+const CHECKLIST_ITEMS = [
+  { label: 'Year, make, model', fieldNames: ['year', 'make', 'model'], tab: 'specs' },
+  { label: 'Mileage', fieldNames: ['mileage'], tab: 'specs' },
+  { label: 'List price', fieldNames: ['listPrice'], tab: 'pricing' },
+  { label: 'One uploaded photo', fieldNames: ['photos'], tab: 'photos' },
+];
+
+const REQUIREMENT_PHRASES = {
+  year: 'the year',
+  make: 'the make',
+  model: 'the model',
+  mileage: 'the mileage',
+  listPrice: 'a list price',
+  photos: 'a photo',
+};
+
+const ACTIONS_BY_STATUS = {
+  draft: ['publish', 'archive'],
+  published: ['unpublish', 'sell', 'archive'],
+  sold: ['archive'],
+  archived: ['restore'],
+};
+
+/** Returns the names of the fields that block publishing, as the server's error names them. */
+export function getMissingPublishFields(vehicle) {
+  const fieldNames = REQUIRED_FIELD_NAMES.filter((fieldName) => !hasValue(vehicle[fieldName]));
+  return vehicle.photoCount > 0 ? fieldNames : [...fieldNames, 'photos'];
+}
+
+export function isPublishable(vehicle) {
+  return getMissingPublishFields(vehicle).length === 0;
+}
+
+/** Returns `{label, tab, missingFieldName}` items; `missingFieldName` is null when complete. */
+export function getPublishChecklist(vehicle) {
+  const missingFieldNames = getMissingPublishFields(vehicle);
+  return CHECKLIST_ITEMS.map(({ label, fieldNames, tab }) => ({
+    label,
+    tab,
+    missingFieldName: fieldNames.find((name) => missingFieldNames.includes(name)) ?? null,
+  }));
+}
+
+/** Returns a phrase such as "the mileage, a list price and a photo". */
+export function describeRequirements(fieldNames) {
+  return fieldNames
+    .map((fieldName) => REQUIREMENT_PHRASES[fieldName])
+    .join(', ')
+    .replace(/, (?=[^,]*$)/, ' and ');
+}
+
+/** Returns the transitions that `status` allows, with the main one first. */
+export function getStatusActions(status) {
+  return ACTIONS_BY_STATUS[status];
+}

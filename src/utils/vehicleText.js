@@ -1,0 +1,29 @@
+import { countDaysInStock } from './dates';
+import { formatCount, formatMileage } from './numbers';
+import { hasValue } from './values';
+
+/** Returns "2019 Ford F-150 Lariat", or the VIN while the make and model are unknown. */
+export function formatVehicleTitle(vehicle) {
+  if (!hasValue(vehicle.make) && !hasValue(vehicle.model)) return vehicle.vin;
+  return [vehicle.year, vehicle.make, vehicle.model, vehicle.trim].filter(hasValue).join(' ');
+}
+
+/** A queued draft has no stock number until the server assigns one. */
+export function formatStockNumber(vehicle) {
+  return vehicle.stockNumber ? `Stock ${vehicle.stockNumber}` : 'No stock number yet';
+}
+
+export function isInStock(vehicle) {
+  return vehicle.status === 'draft' || vehicle.status === 'published';
+}
+
+/** Returns "U1042 · 38,210 mi · 12 days". Only a vehicle that is in stock has an age. */
+export function formatVehicleSummary(vehicle, localDate) {
+  return [
+    vehicle.stockNumber,
+    hasValue(vehicle.mileage) && formatMileage(vehicle.mileage),
+    isInStock(vehicle) && formatCount(countDaysInStock(vehicle, localDate), 'day'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
