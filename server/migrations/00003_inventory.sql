@@ -2,7 +2,8 @@
 CREATE TABLE vehicles (
     id uuid PRIMARY KEY,
     location_id uuid NOT NULL REFERENCES locations,
-    vin text NOT NULL,
+    -- Byte order lets vehicles_vin_index serve a range of VINs with one prefix.
+    vin text COLLATE "C" NOT NULL,
     status text NOT NULL CHECK (status IN ('draft', 'published', 'sold', 'archived')),
     version integer NOT NULL,
     change_sequence bigint NOT NULL,
@@ -10,7 +11,7 @@ CREATE TABLE vehicles (
     stock_date date NOT NULL,
     condition text NOT NULL CHECK (condition IN ('new', 'used', 'certified')),
     search_text text NOT NULL GENERATED ALWAYS AS (lower(replace(
-        stock_number || ' ' || vin || ' ' || coalesce(year::text, '') || ' ' ||
+        stock_number || ' ' || vin COLLATE "default" || ' ' || coalesce(year::text, '') || ' ' ||
         coalesce(make, '') || ' ' || coalesce(model, '') || ' ' || coalesce("trim", ''),
         '-', ''
     ))) STORED,
