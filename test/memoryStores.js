@@ -59,7 +59,6 @@ export function createMemoryKeyValueStore({ disk = { isFull: false } } = {}) {
       entries.forEach(([key, value]) => values.set(key, value));
     },
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-    clear: async () => values.clear(),
   };
   return store;
 }

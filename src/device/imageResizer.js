@@ -1,0 +1,43 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { runWhileBusy } from '../stores/busyStore';
+
+const MAX_LONG_EDGE_PIXELS = 2048;
+const JPEG_QUALITY = 0.8;
+
+let previousResize = Promise.resolve();
+
+export const imageResizer = {
+  /**
+   * Re-encodes any photo as a JPEG with no metadata, and resolves to `{uri, width, height}`.
+   * Calls run one at a time, in order, because a decoded 48 MP photo takes about 195 MB.
+   */
+  resizePhoto(uri) {
+    const resize = runWhileBusy(() => previousResize.then(() => convertToJpeg(uri)));
+    previousResize = Promise.allSettled([resize]);
+    return resize;
+  },
+};
+
+async function convertToJpeg(sourceUri) {
+  const context = ImageManipulator.manipulate(sourceUri);
+  let original;
+  let resized;
+  try {
+    // Only the rendered size is reliable: the picker can report 0, or ignore the orientation.
+    original = await context.renderAsync();
+    const longEdge = original.width >= original.height ? 'width' : 'height';
+    if (original[longEdge] > MAX_LONG_EDGE_PIXELS) {
+      resized = await context.resize({ [longEdge]: MAX_LONG_EDGE_PIXELS }).renderAsync();
+    }
+    const { uri, width, height } = await (resized ?? original).saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
+    return { uri, width, height };
+  } finally {
+    resized?.release();
+    original?.release();
+    context.release();
+  }
+}
