@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildFinanceSettings } from '../../test/builders';
 import { estimatePayment } from './payment';

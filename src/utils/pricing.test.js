@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import ruleCases from '../../server/testdata/rule_cases.json';
 import { buildDisclaimer } from '../../test/builders';
