@@ -1,0 +1,101 @@
+// Package adfeed writes listings as the CSV files that advertising channels download.
+package adfeed
+
+import (
+	"encoding/csv"
+	"fmt"
+	"io"
+	"iter"
+	"slices"
+
+	"lotside/internal/api"
+	"lotside/internal/csvcell"
+)
+
+// Format is one channel's file layout and requirements.
+type Format struct {
+	Channel api.Channel
+	columns []column
+	// checkLocationFields maps the JSON name of each required field to whether it has a value.
+	checkLocationFields func(api.Location) map[string]bool
+}
+
+// row is the source of one line's cells.
+type row struct {
+	api.Listing
+	location api.Location
+}
+
+type column struct {
+	name    string
+	getCell func(row) string
+}
+
+// numericColumnNames lists the columns whose leading minus sign is not a formula.
+var numericColumnNames = []string{"latitude", "longitude"}
+
+// GetStatus says whether listing is in the feed, and which absent fields keep it out.
+func (format Format) GetStatus(location api.Location, listing api.Listing) api.ChannelStatus {
+	missingVehicleFields := listMissingFields(map[string]bool{
+		"extColor": hasText(listing.ExtColor),
+		"photos":   len(listing.Photos) > 0,
+	})
+	missingLocationFields := listMissingFields(format.checkLocationFields(location))
+	return api.ChannelStatus{
+		Channel:               format.Channel,
+		IsListed:              len(missingVehicleFields) == 0 && len(missingLocationFields) == 0,
+		MissingVehicleFields:  missingVehicleFields,
+		MissingLocationFields: missingLocationFields,
+	}
+}
+
+// WriteCSV writes the header, and a line for each listing that has the required fields.
+func (format Format) WriteCSV(output io.Writer, location api.Location, listings iter.Seq2[api.Listing, error]) error {
+	writer := csv.NewWriter(output)
+	if err := writer.Write(format.buildHeader()); err != nil {
+		return fmt.Errorf("write header of %s feed: %w", format.Channel, err)
+	}
+	for listing, err := range listings {
+		if err != nil {
+			return err
+		}
+		if !format.GetStatus(location, listing).IsListed {
+			continue
+		}
+		if err := writer.Write(format.buildCells(row{Listing: listing, location: location})); err != nil {
+			return fmt.Errorf("write vehicle %s to %s feed: %w", listing.ID, format.Channel, err)
+		}
+	}
+	writer.Flush()
+	return writer.Error()
+}
+
+func (format Format) buildHeader() []string {
+	names := make([]string, len(format.columns))
+	for index, column := range format.columns {
+		names[index] = column.name
+	}
+	return names
+}
+
+func (format Format) buildCells(source row) []string {
+	cells := make([]string, len(format.columns))
+	for index, column := range format.columns {
+		cells[index] = column.getCell(source)
+		if !slices.Contains(numericColumnNames, column.name) {
+			cells[index] = csvcell.EscapeFormula(cells[index])
+		}
+	}
+	return cells
+}
+
+func listMissingFields(isPresentByName map[string]bool) []string {
+	names := []string{}
+	for name, isPresent := range isPresentByName {
+		if !isPresent {
+			names = append(names, name)
+		}
+	}
+	slices.Sort(names)
+	return names
+}
