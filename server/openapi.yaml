@@ -1079,6 +1079,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/ExpoPlatform'
         - $ref: '#/components/parameters/ExpoRuntimeVersion'
+        - $ref: '#/components/parameters/ExpoCurrentUpdateId'
       responses:
         '200':
           description: OK
@@ -1177,6 +1178,10 @@ components:
         schema: { type: string },
         x-oapi-codegen-extra-tags: { binding: 'max=200' },
       }
+    ExpoCurrentUpdateId:
+      name: expo-current-update-id
+      in: header
+      schema: { type: string, format: uuid }
 
   responses:
     Failure:

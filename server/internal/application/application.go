@@ -60,9 +60,7 @@ func New(resources *infra.Resources) (*Application, error) {
 	if app.Importer, err = importer.NewService(resources, app.Inventory, app.Photos, app.Decoder); err != nil {
 		return nil, err
 	}
-	if app.AppUpdates, err = appupdate.NewService(resources); err != nil {
-		return nil, err
-	}
+	app.AppUpdates = appupdate.NewService(resources)
 	app.Sockets = realtime.NewHub(resources, app.Auth)
 	return app, nil
 }
