@@ -30,17 +30,24 @@ type pendingJob struct {
 	ID      uuid.UUID
 	Type    string
 	Payload string
-	// DispatchAt is when the job is next handed to asynq. The database's clock sets it.
-	DispatchAt time.Time `gorm:"<-:update"`
+	// DispatchAt is when the job is next handed to asynq.
+	DispatchAt time.Time
 }
 
 // Enqueue stores a job, which runs after tx commits.
 func (jobType Type[Payload]) Enqueue(tx *gorm.DB, payload Payload) error {
+	return jobType.EnqueueIfExists(tx, tx.Raw("SELECT"), payload)
+}
+
+// EnqueueIfExists is Enqueue on the condition that query returns a row, in one round trip.
+func (jobType Type[Payload]) EnqueueIfExists(tx, query *gorm.DB, payload Payload) error {
 	encoded, err := json.Marshal(payload)
 	if err != nil {
 		return fmt.Errorf("encode payload of job %s: %w", jobType.Name, err)
 	}
-	if err := tx.Create(&pendingJob{ID: uuid.New(), Type: jobType.Name, Payload: string(encoded)}).Error; err != nil {
+	err = tx.Exec("INSERT INTO pending_jobs (id, type, payload) SELECT ?, ?, ? WHERE EXISTS (?)",
+		uuid.New(), jobType.Name, string(encoded), query).Error
+	if err != nil {
 		return fmt.Errorf("store job %s: %w", jobType.Name, err)
 	}
 	return nil

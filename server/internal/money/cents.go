@@ -19,7 +19,7 @@ var (
 	ErrOutOfRange      = errors.New("out_of_range")
 )
 
-// maxDigitCount keeps a text such as 1e999999999 from being expanded.
+// maxDigitCount keeps a text such as 1e9999 from being expanded.
 const maxDigitCount = 40
 
 // ParseDollars converts a plain decimal number of dollars, such as "24999.50".
