@@ -2,27 +2,42 @@
 package auth
 
 import (
-	"context"
-
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"lotside/internal/access"
-	"lotside/internal/apperror"
+	"lotside/internal/auth/sessiontoken"
+	"lotside/internal/config"
+	"lotside/internal/events"
 	"lotside/internal/infra"
 	"lotside/internal/mail"
+	"lotside/internal/secret"
 )
 
-// Service holds this package's operations.
+// Service manages accounts and their credentials.
 type Service struct {
-	db *gorm.DB
+	db          *gorm.DB
+	settings    config.Config
+	events      *events.Bus
+	mailSender  *mail.Sender
+	tokenSigner *sessiontoken.Signer
+	mfaCipher   *secret.Cipher
 }
 
 // NewService returns a Service and registers its jobs.
-func NewService(resources *infra.Resources, _ *mail.Sender) (*Service, error) {
-	return &Service{db: resources.DB}, nil
+func NewService(resources *infra.Resources, mailSender *mail.Sender) (*Service, error) {
+	service := &Service{db: resources.DB, settings: resources.Config, events: resources.Events, mailSender: mailSender}
+	var err error
+	if service.tokenSigner, err = sessiontoken.NewSigner(service.settings.SecretKey); err != nil {
+		return nil, err
+	}
+	if service.mfaCipher, err = secret.NewCipher(service.settings.SecretKey, "MFA secret"); err != nil {
+		return nil, err
+	}
+	passwordLinkJob.Handle(resources.Jobs, service.sendPasswordLink)
+	return service, resources.Jobs.Schedule("auth.cleanup", "17 * * * *", service.DeleteExpiredRecords)
 }
 
-// Authenticate returns the actor of a session token, or apperror.ErrUnauthorized.
-func (service *Service) Authenticate(_ context.Context, _ string) (access.Actor, error) {
-	return access.Actor{}, apperror.ErrUnauthorized
+// publishAccessChange makes the user's open sockets check their session again.
+func (service *Service) publishAccessChange(userID uuid.UUID) {
+	service.events.Publish(events.Event{Type: events.AccessChanged, UserID: userID})
 }

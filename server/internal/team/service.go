@@ -5,16 +5,28 @@ import (
 	"gorm.io/gorm"
 
 	"lotside/internal/auth"
+	"lotside/internal/events"
 	"lotside/internal/infra"
 	"lotside/internal/mail"
 )
 
-// Service holds this package's operations.
+// Service changes who works at a location.
 type Service struct {
-	db *gorm.DB
+	db         *gorm.DB
+	events     *events.Bus
+	auth       *auth.Service
+	mailSender *mail.Sender
+	publicURL  string
 }
 
 // NewService returns a Service and registers its jobs.
-func NewService(resources *infra.Resources, _ *auth.Service, _ *mail.Sender) (*Service, error) {
-	return &Service{db: resources.DB}, nil
+func NewService(resources *infra.Resources, authService *auth.Service, mailSender *mail.Sender) (*Service, error) {
+	service := &Service{
+		db:         resources.DB,
+		events:     resources.Events,
+		auth:       authService,
+		mailSender: mailSender,
+		publicURL:  resources.Config.PublicURL,
+	}
+	return service, nil
 }
