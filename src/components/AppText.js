@@ -1,0 +1,15 @@
+import { Text } from 'react-native';
+
+import { typography } from '../constants/theme';
+import { useColors } from '../hooks/useThemedStyles';
+
+/** `variant` is a key of `typography`, and `color` is the name of a color token. */
+export default function AppText({ variant = 'body', color = 'text', align, style, ...textProps }) {
+  const colors = useColors();
+  return (
+    <Text
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+
+import { darkTheme, lightTheme } from '../constants/paperTheme';
+import { useDevice } from '../context/DeviceContext';
+import EmptyState from './EmptyState';
+
+/** Renders outside the session and theme providers, since either may be what failed. */
+export default function CrashFallback({ onReset }) {
+  const { splashScreen } = useDevice();
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    splashScreen.hide();
+  }, [splashScreen]);
+
+  return (
+    <ThemeProvider theme={theme}>
+      <View style={[styles.screen, { backgroundColor: theme.colors.background }]}>
+        <EmptyState
+          icon="car-wrench"
+          title="Lotside hit a problem"
+          message="Your saved edits and photos are still on this device, and will send after a restart."
+          actionLabel="Restart"
+          onAction={onReset}
+        />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { sizes } from '../constants/theme';
+import { useCurrentLocation } from '../hooks/useCurrentLocation';
+import HeaderTitle from './HeaderTitle';
+import LocationSheet from './LocationSheet';
+
+/** Shows `title` above the current location, and opens the location sheet if there are several. */
+export default function LocationHeaderTitle({ title }) {
+  const { location, memberships } = useCurrentLocation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const subtitle = location && `${location.name} · ${location.city}`;
+
+  if (memberships.length < 2) return <HeaderTitle title={title} subtitle={subtitle} />;
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${title}, ${subtitle}. Switch store`}
+        onPress={() => setIsSheetVisible(true)}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <HeaderTitle title={title} subtitle={subtitle} subtitleIcon="chevron-down" />
+      </Pressable>
+      <LocationSheet visible={isSheetVisible} onDismiss={() => setIsSheetVisible(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pressed: { opacity: 0.7 },
+});

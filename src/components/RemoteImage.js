@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { useMediaUrl } from '../hooks/useMediaUrl';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import Icon from './Icon';
+
+/**
+ * Shows the image at `url`, a media URL of the API or a local file URI, from the disk cache when it
+ * can. `placeholderIcon` shows until it loads, and when `url` is null. `style` sets the size.
+ */
+export default function RemoteImage({ url, label, placeholderIcon = 'image-outline', style, children }) {
+  const styles = useThemedStyles(createStyles);
+  const getMediaUrl = useMediaUrl();
+  return (
+    <View style={[styles.frame, style]}>
+      <Icon name={placeholderIcon} size={28} color="inputBorder" />
+      {url ? (
+        <Image
+          source={{ uri: getMediaUrl(url) }}
+          recyclingKey={url}
+          cachePolicy="memory-disk"
+          accessible={Boolean(label)}
+          accessibilityLabel={label}
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    frame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.surfaceMuted,
+      overflow: 'hidden',
+    },
+  });

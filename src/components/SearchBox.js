@@ -1,0 +1,55 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { fonts, radii, sizes, spacing, typography } from '../constants/theme';
+import { useColors, useThemedStyles } from '../hooks/useThemedStyles';
+import AppIconButton from './AppIconButton';
+import Icon from './Icon';
+
+export default function SearchBox({ value, onChangeText, label = 'Search', style, ...inputProps }) {
+  const colors = useColors();
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={[styles.box, style]}>
+      <Icon name="magnify" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+        {...inputProps}
+      />
+      {value !== '' && (
+        <AppIconButton icon="close" label="Clear search" onPress={() => onChangeText('')} />
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    box: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      borderRadius: radii.card,
+      borderWidth: 1,
+      paddingLeft: spacing.sm + spacing.xs,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.sm,
+      color: colors.text,
+      fontFamily: fonts.regular,
+      fontSize: typography.body.fontSize,
+    },
+  });

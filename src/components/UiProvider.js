@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider, Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useActiveTheme } from '../hooks/useActiveTheme';
+import ConfirmProvider from './ConfirmProvider';
+import ToastHost from './ToastHost';
+
+/**
+ * Provides the theme and the overlay layers. From bottom to top these are `children`, their sheets
+ * and dialogs (the inner portal host), toasts, and the confirmation dialog (Paper's own host).
+ */
+export default function UiProvider({ children }) {
+  const theme = useActiveTheme();
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PaperProvider theme={theme}>
+            <ConfirmProvider>
+              <Portal.Host>{children}</Portal.Host>
+              <ToastHost />
+            </ConfirmProvider>
+          </PaperProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { format, parseISO } from 'date-fns';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { useDevice } from '../../context/DeviceContext';
+import SelectButton from './SelectButton';
+
+/** The field's value is a yyyy-MM-dd date, or '' when it is empty. */
+export default function DateField({ control, name, rules, label, hint, clearable = true }) {
+  const { DatePicker } = useDevice();
+  const { field, fieldState } = useController({ control, name, rules });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function handleConfirm(date) {
+    setIsPickerOpen(false);
+    field.onChange(date);
+  }
+
+  return (
+    <>
+      <SelectButton
+        label={label}
+        text={field.value ? format(parseISO(field.value), 'MMM d, yyyy') : ''}
+        icon="calendar-outline"
+        onPress={() => setIsPickerOpen(true)}
+        onClear={clearable ? () => field.onChange('') : undefined}
+        errorMessage={fieldState.error?.message}
+        hint={hint}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          value={field.value || null}
+          onConfirm={handleConfirm}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

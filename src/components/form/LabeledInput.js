@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import FieldMessage from './FieldMessage';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const INPUT_PROPS_BY_TYPE = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  identifier: { autoCapitalize: 'characters', autoCorrect: false },
+  multiline: { multiline: true },
+  email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
+  url: { ...VERBATIM, inputMode: 'url' },
+  password: VERBATIM,
+  phone: { inputMode: 'tel' },
+  integer: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+  oneTimeCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+};
+
+/** A text input with its label and message. `type` selects the keyboard. */
+export default function LabeledInput({
+  label,
+  type = 'text',
+  errorMessage,
+  hint,
+  style,
+  ...inputProps
+}) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={style}>
+      <TextInput
+        mode="outlined"
+        label={label}
+        accessibilityLabel={label}
+        accessibilityHint={errorMessage ?? hint}
+        error={Boolean(errorMessage)}
+        maxFontSizeMultiplier={2}
+        style={styles.input}
+        contentStyle={type === 'multiline' ? styles.multilineContent : styles.content}
+        {...INPUT_PROPS_BY_TYPE[type]}
+        {...inputProps}
+      />
+      <FieldMessage errorMessage={errorMessage} hint={hint} />
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    input: { backgroundColor: colors.surface },
+    content: { minWidth: 0 },
+    multilineContent: { minHeight: 104 },
+  });
