@@ -12,6 +12,7 @@ import UiProvider from './src/components/UiProvider';
 import { DeviceProvider } from './src/context/DeviceContext';
 import { SessionProvider } from './src/context/SessionContext';
 import RootNavigator from './src/navigation/RootNavigator';
+import { useBackgroundUpdates } from './src/updates/useBackgroundUpdates';
 
 const FONT_SOURCES = {
   Inter_400Regular,
@@ -22,13 +23,14 @@ const FONT_SOURCES = {
 };
 
 export default function App({ device, apiUrl }) {
+  useBackgroundUpdates(device);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // The splash screen stays until the navigator is ready. After `fontError`, system fonts apply.
   const canRenderText = areFontsLoaded || fontError !== null;
 
   return (
     <DeviceProvider device={device}>
-      <ErrorBoundary FallbackComponent={CrashFallback}>
+      <ErrorBoundary fallback={<CrashFallback />}>
         <SessionProvider device={device} apiUrl={apiUrl}>
           <UiProvider>
             <StatusBar style="light" />

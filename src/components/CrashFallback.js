@@ -7,8 +7,8 @@ import { useDevice } from '../context/DeviceContext';
 import EmptyState from './EmptyState';
 
 /** Renders outside the session and theme providers, since either may be what failed. */
-export default function CrashFallback({ onReset }) {
-  const { splashScreen } = useDevice();
+export default function CrashFallback() {
+  const { splashScreen, updates } = useDevice();
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   useEffect(() => {
@@ -23,7 +23,7 @@ export default function CrashFallback({ onReset }) {
           title="Lotside hit a problem"
           message="Your saved edits and photos are still on this device, and will send after a restart."
           actionLabel="Restart"
-          onAction={onReset}
+          onAction={() => updates.restartApp()}
         />
       </View>
     </ThemeProvider>

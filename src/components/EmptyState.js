@@ -22,7 +22,12 @@ export default function EmptyState({ icon, title, message, actionLabel, onAction
         </AppText>
       ) : null}
       {onAction ? (
-        <AppButton variant="outlined" label={actionLabel} onPress={onAction} style={styles.action} />
+        <AppButton
+          variant="outlined"
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
       ) : null}
     </View>
   );

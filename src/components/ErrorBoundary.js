@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-/** Renders `FallbackComponent` after a render error. Its `onReset` mounts `children` anew. */
+/** Renders `fallback` in place of `children` after one of them throws while rendering. */
 export default class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -8,10 +8,7 @@ export default class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
-  handleReset = () => this.setState({ hasError: false });
-
   render() {
-    const { FallbackComponent, children } = this.props;
-    return this.state.hasError ? <FallbackComponent onReset={this.handleReset} /> : children;
+    return this.state.hasError ? this.props.fallback : this.props.children;
   }
 }

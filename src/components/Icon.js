@@ -6,6 +6,12 @@ import { useColors } from '../hooks/useThemedStyles';
 export default function Icon({ name, size = 24, color = 'textSecondary', style }) {
   const colors = useColors();
   return (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
   );
 }

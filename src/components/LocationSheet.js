@@ -8,7 +8,8 @@ export default function LocationSheet({ visible, onDismiss }) {
   const confirmDiscardAll = useConfirmDiscardAll();
 
   async function handleChange(locationId) {
-    if (locationId !== currentLocation.id && (await confirmDiscardAll())) selectLocation(locationId);
+    if (locationId !== currentLocation.id && (await confirmDiscardAll()))
+      selectLocation(locationId);
   }
 
   return (

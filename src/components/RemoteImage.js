@@ -9,7 +9,13 @@ import Icon from './Icon';
  * Shows the image at `url`, a media URL of the API or a local file URI, from the disk cache when it
  * can. `placeholderIcon` shows until it loads, and when `url` is null. `style` sets the size.
  */
-export default function RemoteImage({ url, label, placeholderIcon = 'image-outline', style, children }) {
+export default function RemoteImage({
+  url,
+  label,
+  placeholderIcon = 'image-outline',
+  style,
+  children,
+}) {
   const styles = useThemedStyles(createStyles);
   const getMediaUrl = useMediaUrl();
   return (

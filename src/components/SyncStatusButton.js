@@ -30,7 +30,12 @@ export default function SyncStatusButton() {
       />
       {count > 0 && (
         <View aria-hidden style={styles.count}>
-          <AppText variant="smallStrong" color="brand" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="smallStrong"
+            color="brand"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {count > 99 ? '99+' : count}
           </AppText>
         </View>

@@ -1,17 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useActiveTheme } from '../hooks/useActiveTheme';
 import ConfirmProvider from './ConfirmProvider';
 import ToastHost from './ToastHost';
 
-/**
- * Provides the theme and the overlay layers. From bottom to top these are `children`, their sheets
- * and dialogs (the inner portal host), toasts, and the confirmation dialog (Paper's own host).
- */
+/** Provides the theme, and draws toasts and the confirmation dialog above `children`. */
 export default function UiProvider({ children }) {
   const theme = useActiveTheme();
   return (
@@ -20,7 +17,7 @@ export default function UiProvider({ children }) {
         <KeyboardProvider>
           <PaperProvider theme={theme}>
             <ConfirmProvider>
-              <Portal.Host>{children}</Portal.Host>
+              {children}
               <ToastHost />
             </ConfirmProvider>
           </PaperProvider>

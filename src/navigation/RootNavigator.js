@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTheme } from 'react-native-paper';
+import { Portal, useTheme } from 'react-native-paper';
 
 import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../hooks/useSession';
@@ -39,11 +39,14 @@ export default function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={() => splashScreen.hide()}
     >
-      {status === 'signedIn' ? (
-        <SignedInNavigator isNewSession={wasSignedOut} />
-      ) : (
-        <SignedOutNavigator />
-      )}
+      {/* Hosts the screens' sheets, so that they unmount with the session whose data they read. */}
+      <Portal.Host>
+        {status === 'signedIn' ? (
+          <SignedInNavigator isNewSession={wasSignedOut} />
+        ) : (
+          <SignedOutNavigator />
+        )}
+      </Portal.Host>
     </NavigationContainer>
   );
 }

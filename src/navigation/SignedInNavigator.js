@@ -31,7 +31,10 @@ export default function SignedInNavigator({ isNewSession }) {
   const { user } = useSession();
   const { location, role } = useCurrentLocation();
   const offersPasskey =
-    isNewSession && user.passkeyCount === 0 && !user.passkeyPromptDismissed && passkeys.isSupported();
+    isNewSession &&
+    user.passkeyCount === 0 &&
+    !user.passkeyPromptDismissed &&
+    passkeys.isSupported();
 
   return (
     <Stack.Navigator
@@ -48,12 +51,24 @@ export default function SignedInNavigator({ isNewSession }) {
 
       {/* A new `navigationKey` closes the screens that were opened for the previous location. */}
       <Stack.Group navigationKey={location.id}>
-        <Stack.Screen name="VinScanner" component={VinScannerScreen} options={FULL_SCREEN_OPTIONS} />
+        <Stack.Screen
+          name="VinScanner"
+          component={VinScannerScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
         <Stack.Screen name="DecodeReview" component={DecodeReviewScreen} />
         <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
         <Stack.Screen name="VehicleActivity" component={ActivityScreen} />
-        <Stack.Screen name="PhotoCamera" component={PhotoCameraScreen} options={FULL_SCREEN_OPTIONS} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={FULL_SCREEN_OPTIONS} />
+        <Stack.Screen
+          name="PhotoCamera"
+          component={PhotoCameraScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
         {hasPermission(role, 'manageLocation') && (
           <>
             <Stack.Screen name="FinanceDefaults" component={FinanceDefaultsScreen} />

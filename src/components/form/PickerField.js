@@ -5,7 +5,15 @@ import SearchablePicker from '../SearchablePicker';
 import SelectButton from './SelectButton';
 
 /** A field that opens a `SearchablePicker`, which receives every prop not named here. */
-export default function PickerField({ control, name, rules, label, hint, options, ...pickerProps }) {
+export default function PickerField({
+  control,
+  name,
+  rules,
+  label,
+  hint,
+  options,
+  ...pickerProps
+}) {
   const { field, fieldState } = useController({ control, name, rules });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedValues = pickerProps.multiple ? field.value : [field.value];

@@ -32,7 +32,12 @@ export default function SwitchRow({ label, hint, value, onChange, disabled = fal
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   pressed: { opacity: 0.7 },
   text: { flex: 1 },
   indicator: { pointerEvents: 'none' },

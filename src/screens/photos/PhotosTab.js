@@ -1,0 +1,5 @@
+import EmptyState from '../../components/EmptyState';
+
+export default function PhotosTab() {
+  return <EmptyState icon="camera-plus-outline" title="No photos yet" />;
+}
