@@ -68,3 +68,8 @@ export function createApiClient({
 
   return client;
 }
+
+/** Returns the request options with which a repeated request succeeds and changes nothing. */
+export function withIdempotencyKey(idempotencyKey) {
+  return { headers: { 'Idempotency-Key': idempotencyKey } };
+}

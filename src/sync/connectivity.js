@@ -57,7 +57,7 @@ export function createConnectivity({ network, sendProbe, getRetryDelay }) {
       unsubscribe = network.subscribe(handleNetworkChange);
     },
     stop() {
-      unsubscribe();
+      unsubscribe?.();
       unsubscribe = null;
       clearTimeout(probeTimer);
     },

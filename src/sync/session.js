@@ -17,7 +17,14 @@ function getRolesByLocationId(memberships) {
  * Makes every transition of the session store. A sync engine serves one token and one set of
  * roles: when either changes it is replaced, so no response crosses from one to the next.
  */
-export function createSession({ store, preferences, device, createClient, createEngine }) {
+export function createSession({
+  store,
+  preferences,
+  queryClient,
+  device,
+  createClient,
+  createEngine,
+}) {
   const credentialStore = createCredentialStore(device);
   const runExclusive = createMutex();
   const getFiles = (userId) => createCacheFiles({ fileStore: device.fileStore, userId });
@@ -36,10 +43,18 @@ export function createSession({ store, preferences, device, createClient, create
     await previous.engine?.stop();
     const engine = await createEngine({ token, userId: user.id, rolesByLocationId });
     const preferredId = preferences.getState().locationIdByUserId[user.id] ?? previous.locationId;
-    const locationId =
-      preferredId in rolesByLocationId ? preferredId : (memberships[0]?.location.id ?? null);
-    store.setState({ status: 'signedIn', token, user, memberships, locationId, engine });
+    const locationId = preferredId in rolesByLocationId ? preferredId : memberships[0].location.id;
+    store.setState({
+      status: 'signedIn',
+      hasExpired: false,
+      token,
+      user,
+      memberships,
+      locationId,
+      engine,
+    });
     engine.start(locationId);
+    queryClient.resetQueries({ queryKey: ['locations'] });
   }
 
   async function saveProfile(token, profile) {
@@ -57,7 +72,7 @@ export function createSession({ store, preferences, device, createClient, create
     const profile =
       (await getFiles(credentials.userId).readValue(PROFILE_KEY)) ??
       (await meApi.getProfile(createClient(credentials.token)).catch(ignoreError));
-    if (profile) {
+    if (profile?.memberships.length > 0) {
       await applyProfile(credentials.token, profile);
     } else {
       store.setState(SIGNED_OUT_STATE);
@@ -84,25 +99,23 @@ export function createSession({ store, preferences, device, createClient, create
   }
 
   /** Deletes the token and the cached server data. The outbox and its photo files stay. */
-  function endSession(token, { hasExpired }) {
-    return runExclusive(async () => {
-      if (!isCurrentToken(token)) {
-        return;
-      }
-      const { user, engine } = store.getState();
-      await engine.stop();
-      await Promise.allSettled([
-        credentialStore.deleteCredentials(),
-        getFiles(user.id).deleteAll(),
-      ]);
-      store.setState({ ...SIGNED_OUT_STATE, hasExpired });
-    });
+  async function clearSession({ hasExpired }) {
+    const { token, user, engine } = store.getState();
+    await engine.stop();
+    await Promise.allSettled([credentialStore.deleteCredentials(), getFiles(user.id).deleteAll()]);
+    store.setState({ ...SIGNED_OUT_STATE, hasExpired });
+    queryClient.clear();
+    if (!hasExpired) {
+      meApi.revokeSession(createClient(token)).catch(ignoreError);
+    }
   }
 
-  async function signOut() {
-    const { token } = store.getState();
-    await endSession(token, { hasExpired: false });
-    meApi.revokeSession(createClient(token)).catch(ignoreError);
+  function endSession(token, options) {
+    return runExclusive(async () => {
+      if (isCurrentToken(token)) {
+        await clearSession(options);
+      }
+    });
   }
 
   function mergeProfile(token, changes) {
@@ -110,7 +123,12 @@ export function createSession({ store, preferences, device, createClient, create
       const { user, memberships } = store.getState();
       const current = { user, memberships };
       const profile = replaceEqualDeep(current, { ...current, ...changes });
-      if (isCurrentToken(token) && profile !== current) {
+      if (!isCurrentToken(token) || profile === current) {
+        return;
+      }
+      if (profile.memberships.length === 0) {
+        await clearSession({ hasExpired: false });
+      } else {
         await saveProfile(token, profile);
       }
     });
@@ -148,16 +166,19 @@ export function createSession({ store, preferences, device, createClient, create
     return runExclusive(async () => {
       await store.getState().engine?.stop();
       store.setState({ ...SIGNED_OUT_STATE, status: 'loading' });
+      queryClient.clear();
     });
   }
 
   return {
     store,
+    /** For a callback that can run after the engine was replaced and before React renders. */
+    getEngine: () => store.getState().engine,
     restoreSession,
     suspendSession,
     startSession,
     expireSession: (token) => endSession(token, { hasExpired: true }),
-    signOut,
+    signOut: () => endSession(store.getState().token, { hasExpired: false }),
     refreshProfile,
     updateProfile,
     setThemePreference,

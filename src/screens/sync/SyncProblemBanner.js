@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import { sizes, spacing } from '../../constants/theme';
+import { useColors } from '../../hooks/useThemedStyles';
+
+const BANNERS_BY_SYNC_STATE = {
+  conflict: {
+    tone: 'warning',
+    icon: 'source-merge',
+    message: 'Someone else also worked on this vehicle.',
+    actionLabel: 'Compare',
+    routeName: 'Conflict',
+  },
+  failed: {
+    tone: 'danger',
+    icon: 'alert-circle-outline',
+    message: "A change to this vehicle didn't sync.",
+    actionLabel: 'Review',
+    routeName: 'Sync',
+  },
+};
+
+/** Shows a vehicle's conflict or rejection. A conflict that arises while it is in view opens at once. */
+export default function SyncProblemBanner({ vehicle }) {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { id: vehicleId, syncState } = vehicle;
+
+  const previous = useRef({ vehicleId, syncState });
+  useEffect(() => {
+    const wasQueued =
+      previous.current.vehicleId === vehicleId && previous.current.syncState === 'queued';
+    previous.current = { vehicleId, syncState };
+    if (wasQueued && syncState === 'conflict' && navigation.isFocused()) {
+      navigation.navigate('Conflict', { vehicleId });
+    }
+  }, [navigation, vehicleId, syncState]);
+
+  const banner = BANNERS_BY_SYNC_STATE[syncState];
+  if (!banner) return null;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${banner.message} ${banner.actionLabel}`}
+      onPress={() => navigation.navigate(banner.routeName, { vehicleId })}
+      style={({ pressed }) => [
+        styles.banner,
+        { backgroundColor: colors[`${banner.tone}Surface`] },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Icon name={banner.icon} size={20} color={banner.tone} />
+      <AppText variant="caption" style={styles.message}>
+        {banner.message}
+      </AppText>
+      <AppText variant="label" color={banner.tone}>
+        {banner.actionLabel}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  pressed: { opacity: 0.7 },
+  message: { flex: 1 },
+});
