@@ -4,16 +4,20 @@ import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a yyyy-MM-dd string throughout the app, so dates compare as strings.
 
+// Constructing a formatter crosses into native code on Hermes, which is too slow for each render.
+const formattersByTimezone = new Map();
+
+function getDateFormatter(timezone) {
+  if (!formattersByTimezone.has(timezone)) {
+    const options = { timeZone: timezone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    formattersByTimezone.set(timezone, new Intl.DateTimeFormat('en-US', options));
+  }
+  return formattersByTimezone.get(timezone);
+}
+
 /** Returns the calendar date at `instant` in the IANA `timezone`. */
 export function getLocalDate(timezone, instant = new Date()) {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    timeZone: timezone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  })
-    .format(instant)
-    .split('/');
+  const [month, day, year] = getDateFormatter(timezone).format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 

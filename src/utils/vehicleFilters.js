@@ -42,13 +42,12 @@ function getMileage(vehicle) {
   return vehicle.mileage ?? null;
 }
 
+/** The keys equal the API's `sort` values, which order Sold and Archived on the server. */
 export const VEHICLE_SORTS = {
   newest: { label: 'Newest first', getKey: getArrivalKey, direction: -1 },
   oldest: { label: 'Oldest first', getKey: getArrivalKey, direction: 1 },
-  lowestPrice: { label: 'Lowest price', getKey: getEffectivePrice, direction: 1 },
-  highestPrice: { label: 'Highest price', getKey: getEffectivePrice, direction: -1 },
-  lowestMileage: { label: 'Lowest mileage', getKey: getMileage, direction: 1 },
-  highestMileage: { label: 'Highest mileage', getKey: getMileage, direction: -1 },
+  price: { label: 'Lowest price', getKey: getEffectivePrice, direction: 1 },
+  mileage: { label: 'Lowest mileage', getKey: getMileage, direction: 1 },
 };
 
 function compareKeys(firstKey, secondKey, direction) {

@@ -42,10 +42,8 @@ describe('sortVehicles', () => {
   test.each([
     ['newest', ['special', 'blank', 'list']],
     ['oldest', ['list', 'blank', 'special']],
-    ['lowestPrice', ['special', 'list', 'blank']],
-    ['highestPrice', ['list', 'special', 'blank']],
-    ['lowestMileage', ['list', 'special', 'blank']],
-    ['highestMileage', ['special', 'list', 'blank']],
+    ['price', ['special', 'list', 'blank']],
+    ['mileage', ['list', 'special', 'blank']],
   ])('sorts by %s', (sortName, expected) => {
     expect(getSortedIds(vehicles, sortName)).toEqual(expected);
   });
