@@ -73,7 +73,7 @@ func (service *Service) ResetMFA(ctx context.Context, email string) error {
 		if err := deleteMFA(tx, user.ID); err != nil {
 			return err
 		}
-		if err := tx.Exec("DELETE FROM passkeys WHERE user_id = ?", user.ID).Error; err != nil {
+		if err := tx.Delete(&passkey{}, "user_id = ?", user.ID).Error; err != nil {
 			return fmt.Errorf("delete passkeys of user %s: %w", user.ID, err)
 		}
 		return revokeAccess(tx, user.ID, uuid.Nil)

@@ -2,6 +2,7 @@
 package auth
 
 import (
+	"github.com/go-webauthn/webauthn/webauthn"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -21,6 +22,9 @@ type Service struct {
 	mailSender  *mail.Sender
 	tokenSigner *sessiontoken.Signer
 	mfaCipher   *secret.Cipher
+	// relyingParty is nil when the server has no domain name, which passkeys need.
+	relyingParty        *webauthn.WebAuthn
+	androidFingerprints [][]byte
 }
 
 // NewService returns a Service and registers its jobs.
@@ -31,6 +35,12 @@ func NewService(resources *infra.Resources, mailSender *mail.Sender) (*Service, 
 		return nil, err
 	}
 	if service.mfaCipher, err = secret.NewCipher(service.settings.SecretKey, "MFA secret"); err != nil {
+		return nil, err
+	}
+	if service.androidFingerprints, err = parseAndroidFingerprints(service.settings); err != nil {
+		return nil, err
+	}
+	if service.relyingParty, err = newRelyingParty(service.settings, service.androidFingerprints); err != nil {
 		return nil, err
 	}
 	passwordLinkJob.Handle(resources.Jobs, service.sendPasswordLink)

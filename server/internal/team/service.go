@@ -28,5 +28,6 @@ func NewService(resources *infra.Resources, authService *auth.Service, mailSende
 		mailSender: mailSender,
 		publicURL:  resources.Config.PublicURL,
 	}
-	return service, nil
+	invitationJob.Handle(resources.Jobs, service.sendInvitation)
+	return service, resources.Jobs.Schedule("team.cleanup", "19 * * * *", service.DeleteExpiredTokens)
 }
