@@ -8,6 +8,13 @@ export const MAX_LONG_TEXT_LENGTH = 10_000;
 
 export const CONDITION_LABELS = { new: 'New', used: 'Used', certified: 'Certified' };
 
+export const CONDITION_OPTIONS = Object.entries(CONDITION_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+export const SYNC_STATE_LABELS = { queued: 'Queued', conflict: 'Conflict', failed: 'Not saved' };
+
 /** Every editable field. `type` selects its parser, keyboard, formatting and error texts. */
 export const VEHICLE_FIELDS = {
   stockNumber: { label: 'Stock number', type: 'shortText' },
@@ -36,6 +43,33 @@ export const VEHICLE_FIELDS = {
   description: { label: 'Description', type: 'longText' },
   internalNote: { label: 'Internal note', type: 'longText' },
 };
+
+export const DECODED_FIELD_NAMES = [
+  'year',
+  'make',
+  'model',
+  'trim',
+  'body',
+  'engine',
+  'drivetrain',
+  'transmission',
+  'fuel',
+];
+
+export const PRICING_FIELD_NAMES = [
+  'listPrice',
+  'msrp',
+  'dealerCost',
+  'specialPrice',
+  'specialStart',
+  'specialEnd',
+  'disclaimerIds',
+  'disclaimerText',
+];
+
+export const SPECS_FIELD_NAMES = Object.keys(VEHICLE_FIELDS).filter(
+  (fieldName) => !PRICING_FIELD_NAMES.includes(fieldName),
+);
 
 const EMPTY_VALUE_TEXT = 'Not set';
 

@@ -53,6 +53,30 @@ export function describeRequirements(fieldNames) {
     .replace(/, (?=[^,]*$)/, ' and ');
 }
 
+/** Returns the required fields that `patch` would clear from a published `vehicle`. */
+export function getClearedPublishFields(vehicle, patch) {
+  if (vehicle.status !== 'published') return [];
+  return REQUIRED_FIELD_NAMES.filter((fieldName) => patch[fieldName] === null);
+}
+
+/** Returns the fields that an `ApiError` names as blocking a publish, in checklist order. */
+export function getRefusedPublishFields(error) {
+  if (error.code !== 'not_publishable') return [];
+  return Object.keys(REQUIREMENT_PHRASES).filter((fieldName) => fieldName in error.fields);
+}
+
+/** Returns the user's text for an `ApiError` from a status change. */
+export function describeStatusError(error) {
+  const fieldNames = getRefusedPublishFields(error);
+  if (fieldNames.length === 0) return error.message;
+  return `Add ${describeRequirements(fieldNames)} before publishing.`;
+}
+
+/** Returns the tab of Vehicle detail on which the requirement `fieldName` is met. */
+export function getRequirementTab(fieldName) {
+  return CHECKLIST_ITEMS.find((item) => item.fieldNames.includes(fieldName)).tab;
+}
+
 /** Returns the transitions that `status` allows, with the main one first. */
 export function getStatusActions(status) {
   return ACTIONS_BY_STATUS[status];

@@ -1,5 +1,7 @@
-import { countDaysInStock } from './dates';
+import { countDaysInStock, formatDate } from './dates';
+import { formatMoney } from './money';
 import { formatCount, formatMileage } from './numbers';
+import { getEffectivePrice } from './pricing';
 import { hasValue } from './values';
 
 /** Returns "2019 Ford F-150 Lariat", or the VIN while the make and model are unknown. */
@@ -26,4 +28,17 @@ export function formatVehicleSummary(vehicle, localDate) {
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+export function formatVehiclePrice(vehicle, localDate) {
+  const price = getEffectivePrice(vehicle, localDate);
+  return price === null ? 'No price' : formatMoney(price);
+}
+
+export function describeSpecialPeriod({ specialStart, specialEnd }, localDate) {
+  if (specialStart && localDate < specialStart) {
+    return `The special starts ${formatDate(specialStart)}.`;
+  }
+  if (!specialEnd) return 'The special has no end date.';
+  return `The special ${specialEnd < localDate ? 'ended' : 'runs through'} ${formatDate(specialEnd)}.`;
 }

@@ -1,5 +1,104 @@
-import Screen from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppButton from '../../components/AppButton';
+import AppIconButton from '../../components/AppIconButton';
+import CameraPermissionGate from '../../components/CameraPermissionGate';
+import MediaScreen from '../../components/MediaScreen';
+import { fixedColors, spacing } from '../../constants/theme';
+import { useDevice } from '../../context/DeviceContext';
+import { createVinReader } from '../../utils/barcode';
+import ExistingVehicleSheet from './ExistingVehicleSheet';
+import ScanFrame from './ScanFrame';
+import { useVinLookup } from './useVinLookup';
+import VinEntrySheet from './VinEntrySheet';
+
+const SCANNER_SETTINGS = { barcodeTypes: ['code39', 'datamatrix', 'qr', 'code128'] };
+
+// Fractions of the camera's maximum zoom, which differs between phones.
+const ZOOM_STEPS = [0, 0.15, 0.3];
 
 export default function VinScannerScreen() {
-  return <Screen title="Scan VIN" />;
+  const { CameraView } = useDevice().camera;
+  const isFocused = useIsFocused();
+  const { submittedVin, existingVehicle, submitVin, resetLookup } = useVinLookup();
+  const [readVin] = useState(createVinReader);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [zoomIndex, setZoomIndex] = useState(0);
+  const [isEntryOpen, setIsEntryOpen] = useState(false);
+  const [hasCameraError, setHasCameraError] = useState(false);
+  const nextZoomIndex = (zoomIndex + 1) % ZOOM_STEPS.length;
+
+  function handleBarcodeScanned({ data }) {
+    const vin = readVin(data);
+    if (vin && !isEntryOpen) submitVin(vin);
+  }
+
+  function handleTypedVin(vin) {
+    setIsEntryOpen(false);
+    submitVin(vin);
+  }
+
+  return (
+    <MediaScreen
+      title="Scan VIN"
+      actions={
+        <AppIconButton
+          icon="flashlight"
+          label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
+          color={isTorchOn ? 'media' : 'onMedia'}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+          style={isTorchOn && styles.activeTorch}
+        />
+      }
+      background={
+        <CameraPermissionGate purpose="scan barcodes, or type the VIN instead">
+          {isFocused && (
+            <CameraView
+              facing="back"
+              enableTorch={isTorchOn}
+              zoom={ZOOM_STEPS[zoomIndex]}
+              barcodeScannerSettings={SCANNER_SETTINGS}
+              onBarcodeScanned={handleBarcodeScanned}
+              onMountError={() => setHasCameraError(true)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <ScanFrame submittedVin={submittedVin} hasCameraError={hasCameraError} />
+        </CameraPermissionGate>
+      }
+      footer={
+        <View style={styles.actions}>
+          <AppButton
+            variant="mediaSecondary"
+            icon={nextZoomIndex === 0 ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+            label="Zoom"
+            onPress={() => setZoomIndex(nextZoomIndex)}
+          />
+          <AppButton
+            grow
+            variant="mediaPrimary"
+            icon="keyboard-outline"
+            label="Type VIN"
+            onPress={() => setIsEntryOpen(true)}
+          />
+        </View>
+      }
+    >
+      <VinEntrySheet
+        visible={isEntryOpen && !submittedVin}
+        onSubmit={handleTypedVin}
+        onDismiss={() => setIsEntryOpen(false)}
+      />
+      {existingVehicle && (
+        <ExistingVehicleSheet vehicle={existingVehicle} onDismiss={resetLookup} />
+      )}
+    </MediaScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  activeTorch: { backgroundColor: fixedColors.onMedia },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,5 +1,5 @@
-import Screen from '../../components/Screen';
+import VehicleDetailLoader from './VehicleDetailLoader';
 
-export default function VehicleDetailScreen() {
-  return <Screen title="Vehicle" />;
+export default function VehicleDetailScreen({ route }) {
+  return <VehicleDetailLoader vehicleId={route.params.vehicleId} initialTab={route.params.tab} />;
 }

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import SearchablePicker from '../../components/SearchablePicker';
+import { sizes, spacing } from '../../constants/theme';
+import { formatCount } from '../../utils/numbers';
+import { VEHICLE_SORTS } from '../../utils/vehicleFilters';
+
+const SORT_OPTIONS = Object.entries(VEHICLE_SORTS).map(([value, { label }]) => ({ value, label }));
+
+export default function SortBar({ list, sortName, onChange }) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const countText = formatCount(list.vehicles.length, 'vehicle');
+  const sortLabel = VEHICLE_SORTS[sortName].label;
+
+  return (
+    <View style={styles.bar}>
+      <AppText variant="caption" color="textSecondary" aria-live="polite">
+        {list.hasNextPage ? `More than ${countText}` : countText}
+      </AppText>
+      <Pressable
+        role="button"
+        aria-label={`Sort: ${sortLabel}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <Icon name="swap-vertical" size={18} />
+        <AppText variant="label" color="textSecondary">
+          {sortLabel}
+        </AppText>
+      </Pressable>
+      <SearchablePicker
+        visible={isPickerOpen}
+        title="Sort by"
+        options={SORT_OPTIONS}
+        value={sortName}
+        onChange={onChange}
+        onDismiss={() => setIsPickerOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import BottomSheet from '../../components/BottomSheet';
+import Notice from '../../components/Notice';
+import RemoteImage from '../../components/RemoteImage';
+import StatusBadge from '../../components/StatusBadge';
+import { radii, spacing } from '../../constants/theme';
+import { useToast } from '../../hooks/useToast';
+import { useVehicleActions } from '../../hooks/useVehicleActions';
+import { formatStockNumber, formatVehicleTitle, isInStock } from '../../utils/vehicleText';
+import { useOpenVehicle } from './useOpenVehicle';
+
+/** Offers to open the vehicle that has the scanned VIN, or to restock one that had left the lot. */
+export default function ExistingVehicleSheet({ vehicle, onDismiss }) {
+  const openVehicle = useOpenVehicle();
+  const toast = useToast();
+  const { changeStatus } = useVehicleActions();
+  const isReturning = !isInStock(vehicle);
+  // A sold vehicle reaches Draft through Archived. A retry resumes after the step that succeeded.
+  const isArchivedRef = useRef(vehicle.status === 'archived');
+
+  const restock = useMutation({
+    mutationFn: async () => {
+      if (!isArchivedRef.current) await changeStatus(vehicle.id, 'archive');
+      isArchivedRef.current = true;
+      await changeStatus(vehicle.id, 'restore');
+    },
+  });
+
+  function handleRestocked() {
+    toast.showInfo('Back in stock. Update the mileage, price and photos.');
+    openVehicle(vehicle.id, 'specs');
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={isReturning ? 'This vehicle was here before' : 'Already in your inventory'}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <AppButton grow variant="outlined" label="Scan another" onPress={onDismiss} />
+          <AppButton grow label="Open existing" onPress={() => openVehicle(vehicle.id)} />
+        </>
+      }
+    >
+      <View style={styles.vehicle}>
+        <RemoteImage url={vehicle.thumbnailUrl} style={styles.thumbnail} />
+        <View style={styles.details}>
+          <AppText variant="bodyStrong">{formatVehicleTitle(vehicle)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatStockNumber(vehicle)}
+          </AppText>
+          <StatusBadge status={vehicle.status} />
+        </View>
+      </View>
+      {isReturning && (
+        <>
+          <AppText color="textSecondary">
+            {"Back in trade? Restock it as a draft with today's stock date. Its history is kept."}
+          </AppText>
+          <AppButton
+            variant="outlined"
+            icon="restore"
+            label="Restock as a draft"
+            loading={restock.isPending}
+            onPress={() => restock.mutate(undefined, { onSuccess: handleRestocked })}
+          />
+        </>
+      )}
+      {restock.error && <Notice tone="danger" message={restock.error.message} />}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  vehicle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 104, aspectRatio: 4 / 3, borderRadius: radii.control },
+  details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});

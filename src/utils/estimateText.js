@@ -1,0 +1,46 @@
+import { formatMoney, formatMoneyWithCents } from './money';
+import { formatCount, formatPercentage } from './numbers';
+import { getDisclaimerTexts } from './pricing';
+import { formatVehicleTitle } from './vehicleText';
+
+const ESTIMATE_NOTICE =
+  'This is an estimate, not an offer of credit. Title and registration fees are not included.';
+
+export function formatLoanTerms({ termMonths, aprPct }) {
+  return `${formatCount(termMonths, 'month')} at ${formatPercentage(aprPct)} APR`;
+}
+
+/** Returns the `{label, text}` lines that add up to the amount financed. */
+export function getBreakdownLines(estimate) {
+  const lines = [
+    ['Price', estimate.price],
+    ['Doc fee', estimate.docFee],
+    [`Sales tax (${formatPercentage(estimate.taxRatePct)})`, estimate.tax],
+    ['Down payment', -estimate.downPayment],
+    ['Trade value', -estimate.tradeValue],
+  ];
+  if (estimate.tradePayoff > 0) lines.push(['Trade payoff', estimate.tradePayoff]);
+  return lines.map(([label, amount]) => ({ label, text: formatMoneyWithCents(amount) }));
+}
+
+export function getEstimateDisclaimers(vehicle, location) {
+  return [...getDisclaimerTexts(vehicle, location.disclaimers), ESTIMATE_NOTICE];
+}
+
+/** Returns the message that "Share estimate" sends to a customer. */
+export function formatEstimateMessage(estimate, vehicle, location) {
+  return [
+    formatVehicleTitle(vehicle),
+    `VIN ${vehicle.vin}`,
+    [location.name, location.phone].filter(Boolean).join(' · '),
+    '',
+    `Estimated payment: ${formatMoney(estimate.monthly)}/mo`,
+    formatLoanTerms(estimate),
+    '',
+    ...getBreakdownLines(estimate).map(({ label, text }) => `${label}: ${text}`),
+    `Amount financed: ${formatMoneyWithCents(estimate.amountFinanced)}`,
+    `Total of payments: ${formatMoneyWithCents(estimate.totalOfPayments)}`,
+    '',
+    ...getEstimateDisclaimers(vehicle, location),
+  ].join('\n');
+}
