@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync } from '@testing-library/react-native';
 
 import UiProvider from '../src/components/UiProvider';
-import { DeviceProvider } from '../src/context/DeviceContext';
 
 const TARGET_ROUTE_NAMES = `Main Inventory WhatsNew Settings Dashboard Activity Sync Team Website
   ImportExport SignIn MfaCode ForgotPassword PasskeyPrompt Security MfaEnrollment ChangePassword
@@ -22,26 +21,24 @@ function BlankScreen() {
  * tells where the screen navigated.
  */
 export async function renderScreen(ScreenComponent, { session, params }) {
-  const { Wrapper, device } = session;
+  const { Wrapper } = session;
   const navigationRef = createNavigationContainerRef();
   await renderAsync(
-    <DeviceProvider device={device}>
-      <Wrapper>
-        <UiProvider>
-          <NavigationContainer
-            ref={navigationRef}
-            initialState={{ routes: [{ name: 'Main' }, { name: 'Subject', params }] }}
-          >
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Subject" component={ScreenComponent} />
-              {TARGET_ROUTE_NAMES.map((name) => (
-                <Stack.Screen key={name} name={name} component={BlankScreen} />
-              ))}
-            </Stack.Navigator>
-          </NavigationContainer>
-        </UiProvider>
-      </Wrapper>
-    </DeviceProvider>,
+    <Wrapper>
+      <UiProvider>
+        <NavigationContainer
+          ref={navigationRef}
+          initialState={{ routes: [{ name: 'Main' }, { name: 'Subject', params }] }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Subject" component={ScreenComponent} />
+            {TARGET_ROUTE_NAMES.map((name) => (
+              <Stack.Screen key={name} name={name} component={BlankScreen} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </UiProvider>
+    </Wrapper>,
   );
 
   function getCurrentRoute() {

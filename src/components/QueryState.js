@@ -7,8 +7,6 @@ import LoadingState from './LoadingState';
  */
 export default function QueryState({ query, loadingMessage, children }) {
   if (query.data !== undefined) return children(query.data);
-
-  const error = query.isPaused ? { code: 'offline' } : query.error;
-  if (error) return <ErrorState error={error} onRetry={() => query.refetch()} />;
+  if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
   return <LoadingState message={loadingMessage} />;
 }

@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import { fixedColors } from '../constants/theme';
 import { useActiveTheme } from '../hooks/useActiveTheme';
 import ConfirmProvider from './ConfirmProvider';
 import ToastHost from './ToastHost';
@@ -12,12 +13,17 @@ import ToastHost from './ToastHost';
 export default function UiProvider({ children }) {
   const theme = useActiveTheme();
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaperProvider theme={theme}>
             <ConfirmProvider>
-              {children}
+              {/* In landscape, the window beside a camera cutout stays black. */}
+              <SafeAreaView edges={['left', 'right']} style={styles.fill}>
+                <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+                  {children}
+                </View>
+              </SafeAreaView>
               <ToastHost />
             </ConfirmProvider>
           </PaperProvider>
@@ -28,5 +34,6 @@ export default function UiProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
+  root: { flex: 1, backgroundColor: fixedColors.media },
+  fill: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { Portal, useTheme } from 'react-native-paper';
 
 import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../hooks/useSession';
+import PendingPhotoRecovery from '../screens/photos/PendingPhotoRecovery';
 import SignedInNavigator from './SignedInNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 
@@ -42,7 +43,10 @@ export default function RootNavigator() {
       {/* Hosts the screens' sheets, so that they unmount with the session whose data they read. */}
       <Portal.Host>
         {status === 'signedIn' ? (
-          <SignedInNavigator isNewSession={wasSignedOut} />
+          <>
+            <SignedInNavigator isNewSession={wasSignedOut} />
+            <PendingPhotoRecovery />
+          </>
         ) : (
           <SignedOutNavigator />
         )}
