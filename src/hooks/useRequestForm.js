@@ -1,0 +1,30 @@
+import { useForm } from 'react-hook-form';
+
+import { getFieldErrorMessage } from '../constants/fieldErrors';
+
+/**
+ * A react-hook-form whose `onSubmit(values)` sends a request. A refusal shows beside the fields that
+ * it names, and otherwise becomes `errorMessage`. The other options go to `useForm`.
+ */
+export function useRequestForm({ onSubmit, ...formOptions }) {
+  const form = useForm(formOptions);
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  function showError({ code, message, fields = {} }) {
+    const fieldNames = Object.keys(fields).filter((name) => name in form.getValues());
+    for (const name of fieldNames) {
+      const isGeneric = code === 'validation_failed';
+      form.setError(name, {
+        message: isGeneric ? getFieldErrorMessage(name, fields[name]) : message,
+      });
+    }
+    if (fieldNames.length === 0) form.setError('root', { message });
+  }
+
+  function submitForm() {
+    // The keyboard's return key stays enabled while a request is in flight.
+    if (!isSubmitting) form.handleSubmit((values) => onSubmit(values).catch(showError))();
+  }
+
+  return { ...form, submitForm, isDirty, isSubmitting, errorMessage: errors.root?.message };
+}
