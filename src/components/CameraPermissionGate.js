@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { darkTheme } from '../constants/paperTheme';
 import { useDevice } from '../context/DeviceContext';
+import { useCameraAccess } from '../hooks/useCameraAccess';
 import EmptyState from './EmptyState';
 
 /**
@@ -11,28 +11,11 @@ import EmptyState from './EmptyState';
  * sentence "Allow the camera to …".
  */
 export default function CameraPermissionGate({ purpose, children }) {
-  const { appState, camera, linking } = useDevice();
-  const [permission, requestPermission, getPermission] = camera.usePermission();
-  const hasRequestedRef = useRef(false);
-  const canRequest = permission !== null && !permission.granted && permission.canAskAgain;
+  const { linking } = useDevice();
+  const access = useCameraAccess();
 
-  useEffect(() => {
-    if (!canRequest || hasRequestedRef.current) return;
-    hasRequestedRef.current = true;
-    requestPermission();
-  }, [canRequest, requestPermission]);
-
-  // The user may grant the permission in the system settings and come back.
-  useEffect(
-    () =>
-      appState.subscribe((isActive) => {
-        if (isActive) getPermission();
-      }),
-    [appState, getPermission],
-  );
-
-  if (permission?.granted) return children;
-  if (permission?.status !== 'denied') return null;
+  if (access === 'granted') return children;
+  if (access === 'pending') return null;
   return (
     <ThemeProvider theme={darkTheme}>
       <ScrollView contentContainerStyle={styles.content}>
