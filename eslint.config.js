@@ -39,6 +39,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
     '**/dist/',
+    '.lotside/',
     'android/',
     'ios/',
     'playwright-report/',

@@ -16,7 +16,7 @@ function createProject(platform) {
     roots: ['<rootDir>'],
     testMatch: ['**/*.test.js'],
     modulePathIgnorePatterns: [
-      '<rootDir>/(dist|server|ios|android)/',
+      '<rootDir>/(.lotside|dist|server|ios|android)/',
       '<rootDir>/dev/package.json',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.js'],

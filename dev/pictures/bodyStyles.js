@@ -1,0 +1,109 @@
+// Side-view paths face left, and stand on the ground at y = 460. `roofY`, `beltY` and
+// `grilleHeight` shape the front and rear views.
+const BODY_STYLES = {
+  Sedan: {
+    outline:
+      'M62 428 Q46 424 46 400 L48 376 Q52 354 96 344 Q160 328 238 323 Q300 274 352 262 Q430 250 520 260 Q584 272 656 312 L732 320 Q748 322 749 340 L755 386 Q756 416 730 424 L660 430Z',
+    windows: 'M272 327 Q322 282 362 273 Q436 263 514 271 Q566 281 616 313 Q600 321 570 321Z',
+    windshield: 'M238 323 Q300 274 352 262 Q306 286 262 324Z',
+    pillars: 'M432 260 L424 330 M548 270 L560 330',
+    seams: 'M268 332 Q256 370 266 412 H536 M424 326 V412 M572 324 Q574 344 556 362',
+    handles: 'M384 346 h24 M524 341 h24',
+    headlight: 'M52 368 Q60 354 126 346 Q116 364 52 376Z',
+    taillight: 'M749 336 L682 334 Q694 352 751 356Z',
+    wheelXs: [180, 614],
+    wheelRadius: 52,
+    roofY: 190,
+    beltY: 288,
+    grilleHeight: 40,
+  },
+  Coupe: {
+    outline:
+      'M58 434 Q44 430 46 408 L44 374 Q50 354 100 346 Q180 332 280 329 Q342 282 388 273 Q440 265 500 274 Q580 288 668 322 L738 320 Q748 320 746 338 L754 388 Q754 418 726 426 L660 434Z',
+    windows: 'M316 332 Q362 292 398 284 Q446 277 496 285 Q548 295 590 316 Q570 326 520 328Z',
+    windshield: 'M280 329 Q342 282 388 273 Q346 294 305 330Z',
+    pillars: 'M498 275 L508 335',
+    seams: 'M304 338 Q290 376 300 416 H490 Q520 380 510 332',
+    handles: 'M466 348 h26',
+    headlight: 'M48 368 Q60 356 122 351 Q110 368 48 376Z',
+    taillight: 'M746 338 L704 340 Q710 356 749 360Z',
+    wheelXs: [178, 612],
+    wheelRadius: 54,
+    roofY: 206,
+    beltY: 294,
+    grilleHeight: 44,
+  },
+  Hatchback: {
+    outline:
+      'M96 428 Q80 424 80 400 L82 374 Q88 352 126 341 Q180 324 246 318 Q308 264 362 253 Q480 242 640 260 L660 266 L650 274 Q690 304 708 330 L718 384 Q720 418 694 426 L640 430Z',
+    windows: 'M280 323 Q330 273 370 265 Q470 255 584 267 Q612 282 622 304 Q600 314 570 315Z',
+    windshield: 'M246 318 Q308 264 362 253 Q314 278 270 320Z',
+    pillars: 'M444 252 L436 326 M562 260 L574 320',
+    seams: 'M276 328 Q266 370 274 412 H536 M436 322 V412 M584 318 Q584 342 562 360',
+    handles: 'M396 342 h24 M536 336 h24',
+    headlight: 'M86 366 Q96 350 158 340 Q148 362 86 374Z',
+    taillight: 'M706 328 L650 328 Q660 346 711 350Z',
+    wheelXs: [200, 612],
+    wheelRadius: 51,
+    roofY: 178,
+    beltY: 284,
+    grilleHeight: 30,
+  },
+  SUV: {
+    outline:
+      'M76 420 Q56 414 56 390 L58 346 Q62 322 104 312 Q164 298 232 294 Q288 236 338 222 Q480 208 672 224 L702 232 L690 242 Q724 276 738 306 L746 376 Q746 408 720 416 L660 422Z',
+    windows: 'M266 299 Q310 246 348 235 Q480 224 640 236 Q668 254 680 280 Q650 291 600 292Z',
+    windshield: 'M232 294 Q288 236 338 222 Q296 250 256 296Z',
+    pillars: 'M426 222 L418 302 M562 224 L578 298',
+    seams: 'M262 305 Q252 350 262 400 H530 M418 299 V400 M584 296 Q584 322 560 342',
+    handles: 'M376 320 h26 M532 315 h26',
+    roofRail: 'M384 216 l12 -8 Q510 202 626 211 l12 8',
+    headlight: 'M60 340 Q70 322 138 316 Q128 336 60 348Z',
+    taillight: 'M737 304 L672 304 Q684 322 740 326Z',
+    wheelXs: [184, 612],
+    wheelRadius: 58,
+    roofY: 140,
+    beltY: 252,
+    grilleHeight: 62,
+  },
+  Minivan: {
+    outline:
+      'M56 426 Q38 422 38 398 L40 360 Q46 336 84 324 Q130 308 180 302 Q256 232 320 218 Q500 204 708 220 L730 228 L722 238 Q750 276 758 312 L762 388 Q762 418 738 424 L660 428Z',
+    windows: 'M218 306 Q280 244 330 231 Q500 219 684 232 Q712 258 720 290 L560 298Z',
+    windshield: 'M180 302 Q256 232 320 218 Q264 246 207 303Z',
+    pillars: 'M268 240 L262 310 M404 218 L398 306 M574 220 L584 302',
+    seams: 'M236 312 Q228 360 238 408 H546 M398 304 V408 M586 300 Q588 330 568 354',
+    handles: 'M360 324 h24 M412 323 h24',
+    roofRail: 'M400 212 l12 -7 Q530 201 650 208 l12 6',
+    headlight: 'M43 352 Q54 334 120 322 Q110 346 43 362Z',
+    taillight: 'M757 306 L700 308 Q710 326 759 330Z',
+    wheelXs: [160, 622],
+    wheelRadius: 53,
+    roofY: 136,
+    beltY: 264,
+    grilleHeight: 48,
+  },
+  Pickup: {
+    outline:
+      'M48 416 Q30 412 30 392 L32 326 Q34 304 66 300 Q130 291 196 290 Q238 238 276 224 Q380 216 488 222 Q506 224 510 244 L516 294 H762 Q770 294 770 304 V384 Q770 406 750 408 L680 416Z',
+    windows: 'M228 302 Q258 248 286 237 Q380 230 474 235 Q484 236 486 248 L490 292 L290 294Z',
+    windshield: 'M196 290 Q238 238 276 224 Q246 252 220 292Z',
+    pillars: 'M374 226 L370 300',
+    seams:
+      'M222 306 Q214 350 222 396 H490 Q500 350 496 298 M370 298 V396 M516 296 V412 M520 303 H766',
+    handles: 'M328 318 h28 M454 318 h28',
+    headlight: 'M33 318 Q40 310 88 310 L80 338 H32Z',
+    taillight: 'M770 308 H750 Q746 330 752 352 H770Z',
+    wheelXs: [140, 624],
+    wheelRadius: 58,
+    roofY: 126,
+    beltY: 230,
+    grilleHeight: 92,
+  },
+};
+
+function getBodyStyle(body) {
+  return /pickup/i.test(body) ? BODY_STYLES.Pickup : (BODY_STYLES[body] ?? BODY_STYLES.Sedan);
+}
+
+module.exports = { getBodyStyle };

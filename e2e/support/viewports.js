@@ -1,0 +1,5 @@
+export const VIEWPORTS = {
+  smallPhone: { width: 360, height: 640 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
