@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { fonts, spacing, typography } from '../constants/theme';
 import { useCurrentLocation } from '../hooks/useCurrentLocation';
+import { useFeed } from '../hooks/useFeed';
 import { useColors } from '../hooks/useThemedStyles';
 import { getDestinations } from './destinations';
 
@@ -29,7 +30,7 @@ export default function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { location, role } = useCurrentLocation();
-  const unreadCount = 0;
+  const { unreadCount } = useFeed();
   return (
     <Tab.Navigator
       backBehavior="history"
