@@ -29,18 +29,18 @@ function createFakeSocket() {
  * An axios adapter and socket factory with no network.
  *
  * `on('PATCH /vehicles/:vehicleId', handler)` answers with the result of `handler(request)`; the
- * last matching registration wins. A request is `{method, path, pathParams, params, body, headers}`.
- * While `isOffline` is true, no request arrives.
+ * last matching registration wins, until the returned function removes it. A request is
+ * `{method, path, pathParams, params, body, headers}`. While `isOffline` is true, none arrives.
  */
 export function createFakeApi() {
   const routes = [];
   const api = { requests: [], sockets: [], isOffline: false };
 
-  api.on = (route, handler) => {
-    routes.unshift({
-      pattern: new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),
-      handler,
-    });
+  api.on = (requestLine, handler) => {
+    const pattern = new RegExp(`^${requestLine.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
+    const route = { pattern, handler };
+    routes.unshift(route);
+    return () => routes.splice(routes.indexOf(route), 1);
   };
 
   /** Returns the requests whose method and path are exactly `route`, such as 'GET /me'. */

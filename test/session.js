@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanup, waitFor } from '@testing-library/react-native';
 
 import { DeviceProvider } from '../src/context/DeviceContext';
 import { ServicesProvider } from '../src/context/SessionContext';
@@ -98,4 +98,17 @@ export async function createTestSession({
     device,
     Wrapper,
   };
+}
+
+const WAIT_OPTIONS = { interval: 5, timeout: 20_000 };
+
+export function waitForEmptyOutbox(engine) {
+  return waitFor(() => expect(engine.outbox.getChanges()).toEqual([]), WAIT_OPTIONS);
+}
+
+export function waitForSyncState(engine, vehicleId, syncState) {
+  return waitFor(
+    () => expect(engine.views.getView(vehicleId).syncState).toBe(syncState),
+    WAIT_OPTIONS,
+  );
 }

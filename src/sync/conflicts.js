@@ -1,5 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { validatePricing } from '../utils/pricing';
+import { getMissingPublishFields } from '../utils/publishing';
 import { hasValue } from '../utils/values';
 import { mergePatches, selectFieldChanges } from './changes';
 
@@ -45,6 +47,7 @@ export function describeConflict(allChanges, vehicleId) {
     isDuplicateVin,
     changes,
     theirVehicle,
+    editorNames: [...new Set(changedFields.map((field) => field.updatedBy))],
     fields,
     theirOtherFields: changedFields.filter(({ fieldName }) => !(fieldName in myPatch)),
   };
@@ -59,4 +62,14 @@ export function isMergeable(conflict) {
 export function buildResolvedPatch(conflict, keptFieldNames) {
   const keptFields = conflict.fields.filter(({ fieldName }) => keptFieldNames.includes(fieldName));
   return Object.fromEntries(keptFields.map(({ fieldName, myValue }) => [fieldName, myValue]));
+}
+
+/** Returns `{fieldName: errorCode}`: two valid edits can combine into an invalid vehicle. */
+export function validateResolution(conflict, keptFieldNames) {
+  const vehicle = { ...conflict.theirVehicle, ...buildResolvedPatch(conflict, keptFieldNames) };
+  const missingFieldNames = vehicle.status === 'published' ? getMissingPublishFields(vehicle) : [];
+  return {
+    ...validatePricing(vehicle),
+    ...Object.fromEntries(missingFieldNames.map((fieldName) => [fieldName, 'required'])),
+  };
 }

@@ -8,7 +8,7 @@ import { createLiveUpdates } from './liveUpdates';
 import { createPhotoActions } from './photoActions';
 import { createProblemActions } from './problemActions';
 import { createScheduler } from './scheduler';
-import { removeForbiddenCosts } from './userQueues';
+import { removeForbiddenCosts, requeueConflicts } from './userQueues';
 import { createVehicleActions } from './vehicleActions';
 import { createVehicleCache } from './vehicleCache';
 import { createVehicleViews } from './vehicleViews';
@@ -78,6 +78,7 @@ export async function openEngine({ token, userId, rolesByLocationId }, dependenc
       liveUpdates.stop();
       abortController.abort();
       await scheduler.stop();
+      await outbox.commitEdit(requeueConflicts);
       await persistence.close();
       views.stop();
     },

@@ -44,3 +44,10 @@ export function removeForbiddenCosts(changes, rolesByLocationId) {
   }
   return edit;
 }
+
+/** Returns the outbox edit that drops the server's records, which were read under one role. */
+export function requeueConflicts(changes) {
+  return {
+    put: changes.filter(({ state }) => state === 'conflict').map((change) => requeueChange(change)),
+  };
+}

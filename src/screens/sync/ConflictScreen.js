@@ -1,5 +1,60 @@
+import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import { useConflict } from '../../hooks/useConflict';
+import { useDiscardChange } from '../../hooks/useDiscardChange';
+import { useToast } from '../../hooks/useToast';
+import { returnToInventory } from '../../navigation/returnToInventory';
+import { formatVehicleTitle } from '../../utils/vehicleText';
+import ConflictForm from './ConflictForm';
 
-export default function ConflictScreen() {
-  return <Screen title="Compare changes" />;
+export default function ConflictScreen({ navigation, route }) {
+  const { conflict, location, resolveConflict } = useConflict(route.params.vehicleId);
+  const requestDiscard = useDiscardChange();
+  const { showSuccess, showError } = useToast();
+
+  async function handleSubmit(keptFieldNames) {
+    try {
+      await resolveConflict(keptFieldNames);
+    } catch (error) {
+      showError(error.message);
+      return;
+    }
+    if (conflict.isDuplicateVin) {
+      showSuccess(`Moved to stock ${conflict.theirVehicle.stockNumber}`);
+      // The previous screen may show the draft, which no longer exists.
+      returnToInventory(navigation);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  async function handleDiscardDraft() {
+    if (await requestDiscard(conflict.changes[0])) returnToInventory(navigation);
+  }
+
+  return (
+    <Screen
+      title="Compare changes"
+      subtitle={conflict ? formatVehicleTitle(conflict.theirVehicle) : null}
+      actions={null}
+    >
+      {conflict ? (
+        <ConflictForm
+          key={conflict.theirVehicle.version}
+          conflict={conflict}
+          location={location}
+          onSubmit={handleSubmit}
+          onDiscardDraft={handleDiscardDraft}
+        />
+      ) : (
+        <EmptyState
+          icon="check"
+          title="Nothing to compare"
+          message="This vehicle has no conflict."
+          actionLabel="Go back"
+          onAction={() => navigation.goBack()}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,123 @@
-import Screen from '../../components/Screen';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
 
-export default function SyncScreen() {
-  return <Screen title="Sync" />;
+import ActionBar from '../../components/ActionBar';
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import ContentColumn from '../../components/ContentColumn';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import { useDiscardChange } from '../../hooks/useDiscardChange';
+import { usePendingChanges } from '../../hooks/usePendingChanges';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useToast } from '../../hooks/useToast';
+import { formatCount } from '../../utils/numbers';
+import PendingVehicleCard from './PendingVehicleCard';
+import SyncProgressCard from './SyncProgressCard';
+
+const PRICING_FIELD_NAMES = [
+  'listPrice',
+  'msrp',
+  'dealerCost',
+  'specialPrice',
+  'specialStart',
+  'specialEnd',
+  'disclaimerIds',
+  'disclaimerText',
+];
+
+export default function SyncScreen({ navigation }) {
+  const requestDiscard = useDiscardChange();
+  const { showError } = useToast();
+  const { isOnline, syncNow } = useSyncStatus();
+  const { groups, confirmedCount, mergeableCount, unreadableCount, ...actions } =
+    usePendingChanges();
+
+  const showFailure = (error) => showError(error.message);
+
+  function handleFix({ vehicleId, patch, error }) {
+    const [fieldName] = [...Object.keys(error.fields), ...Object.keys(patch)];
+    const tab = PRICING_FIELD_NAMES.includes(fieldName) ? 'pricing' : 'specs';
+    navigation.navigate('VehicleDetail', { vehicleId, tab });
+  }
+
+  function handleRetryAll() {
+    actions.retryAllChanges().catch(showFailure);
+    syncNow();
+  }
+
+  const renderGroup = ({ item: group }) => (
+    <ContentColumn style={styles.item}>
+      <PendingVehicleCard
+        group={group}
+        onCompare={() => navigation.navigate('Conflict', { vehicleId: group.vehicleId })}
+        onFix={handleFix}
+        onRetry={(change) => actions.retryChange(change).catch(showFailure)}
+        onDiscard={requestDiscard}
+      />
+    </ContentColumn>
+  );
+
+  const listHeader = (
+    <ContentColumn>
+      <SyncProgressCard confirmedCount={confirmedCount} />
+      {mergeableCount > 0 && (
+        <Card title={`${formatCount(mergeableCount, 'conflict')} with no overlap`}>
+          <AppText variant="caption" color="textSecondary">
+            You and your colleagues changed different fields, so everyone&apos;s work can stay.
+          </AppText>
+          <AppButton
+            variant="outlined"
+            label="Keep all with no overlap"
+            onPress={() => actions.keepMergeableChanges().catch(showFailure)}
+          />
+        </Card>
+      )}
+    </ContentColumn>
+  );
+
+  return (
+    <Screen title="Sync" subtitle={null} actions={null}>
+      <OfflineBanner />
+      {unreadableCount > 0 && (
+        <ContentColumn>
+          <Notice
+            tone="warning"
+            message={`Update Lotside to send ${formatCount(unreadableCount, 'change')} saved by another version.`}
+          />
+        </ContentColumn>
+      )}
+      {groups.length === 0 ? (
+        <EmptyState
+          icon="cloud-check-outline"
+          title="Nothing waiting"
+          message={
+            isOnline
+              ? 'All your edits and photos have been sent.'
+              : 'You can keep working. Changes wait here until you have a signal.'
+          }
+        />
+      ) : (
+        <>
+          <FlashList
+            data={groups}
+            keyExtractor={(group) => group.vehicleId}
+            renderItem={renderGroup}
+            ListHeaderComponent={listHeader}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+          <ActionBar>
+            <AppButton grow icon="refresh" label="Retry all" onPress={handleRetryAll} />
+          </ActionBar>
+        </>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  item: { paddingTop: 0 },
+});
