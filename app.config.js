@@ -38,7 +38,7 @@ module.exports = {
   updates: release ? createUpdatesConfig(release) : { enabled: false },
   extra: { apiUrl: release?.apiUrl },
   ios: {
-    bundleIdentifier: release?.iosBundleIdentifier ?? DEVELOPMENT_IDENTIFIER,
+    bundleIdentifier: process.env.APP_IOS_BUNDLE_IDENTIFIER || DEVELOPMENT_IDENTIFIER,
     buildNumber: release?.buildNumber.toString(),
     associatedDomains: release ? [`webcredentials:${release.passkeyDomain}`] : undefined,
     supportsTablet: true,
@@ -53,7 +53,7 @@ module.exports = {
     },
   },
   android: {
-    package: release?.androidPackage ?? DEVELOPMENT_IDENTIFIER,
+    package: process.env.APP_ANDROID_PACKAGE || DEVELOPMENT_IDENTIFIER,
     versionCode: release?.buildNumber,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

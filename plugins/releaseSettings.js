@@ -1,3 +1,9 @@
+const REQUIRED_SETTINGS = [
+  'APP_IOS_BUNDLE_IDENTIFIER',
+  'APP_ANDROID_PACKAGE',
+  'APP_UPDATE_CERTIFICATE',
+];
+
 /**
  * Reads the settings of a release build, which .env.example describes. Returns null when
  * APP_SERVER_URL is unset, as it is for a development build.
@@ -7,12 +13,14 @@ function readReleaseSettings(environment) {
     return null;
   }
   const serverUrl = parseServerUrl(environment.APP_SERVER_URL);
+  const missingName = REQUIRED_SETTINGS.find((name) => !environment[name]);
+  if (missingName) {
+    throw new Error(`${missingName} is required when APP_SERVER_URL is set; see .env.example`);
+  }
   return {
     apiUrl: serverUrl.origin,
     passkeyDomain: environment.APP_PASSKEY_DOMAIN || serverUrl.hostname,
-    iosBundleIdentifier: requireSetting(environment, 'APP_IOS_BUNDLE_IDENTIFIER'),
-    androidPackage: requireSetting(environment, 'APP_ANDROID_PACKAGE'),
-    updateCertificatePath: requireSetting(environment, 'APP_UPDATE_CERTIFICATE'),
+    updateCertificatePath: environment.APP_UPDATE_CERTIFICATE,
     buildNumber: parseBuildNumber(environment.APP_BUILD_NUMBER || '1'),
   };
 }
@@ -31,13 +39,6 @@ function parseBuildNumber(text) {
     throw new Error(`APP_BUILD_NUMBER must be a positive integer, received "${text}"`);
   }
   return buildNumber;
-}
-
-function requireSetting(environment, name) {
-  if (!environment[name]) {
-    throw new Error(`${name} is required when APP_SERVER_URL is set; see .env.example`);
-  }
-  return environment[name];
 }
 
 module.exports = { readReleaseSettings };
