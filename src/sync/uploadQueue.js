@@ -3,12 +3,18 @@ import { buildPendingChange } from './changes';
 import { createMutex, ignoreError } from './concurrency';
 import { SyncError, throwStorageError } from './errors';
 
-const MISSING_FILE_MESSAGE = 'This photo is no longer on this device. Take it again.';
+function throwMissingFileError(cause) {
+  throw new SyncError('file_missing', 'This photo is no longer on this device.', { cause });
+}
 
 function throwUnreadablePhotoError(cause) {
-  throw new SyncError('photo_unreadable', "A photo couldn't be prepared. Try adding it again.", {
-    cause,
-  });
+  throw new SyncError(
+    'photo_unreadable',
+    "A photo wasn't saved. Check this device's storage and add it again.",
+    {
+      cause,
+    },
+  );
 }
 
 /**
@@ -72,17 +78,9 @@ export async function openUploadQueue({ outbox, fileStore, imageResizer, generat
     await Promise.all(tasks);
   }
 
-  /** React Native reports an upload of a missing file as a network error, which would retry forever. */
-  async function getUploadPart(fileName) {
-    if (!urisByFileName.has(fileName)) {
-      throw new SyncError('file_missing', MISSING_FILE_MESSAGE);
-    }
-    return fileStore.getUploadPart(fileName);
-  }
-
   return {
     addPhotos,
-    getUploadPart,
+    getUploadPart: (fileName) => fileStore.getUploadPart(fileName).catch(throwMissingFileError),
     getLocalUri: (fileName) => urisByFileName.get(fileName) ?? null,
     /** Resolves once every photo passed to addPhotos so far is queued or has failed. */
     waitUntilIdle: () => runExclusive(() => {}),
