@@ -1,4 +1,5 @@
 import { getInputErrorMessage } from './fieldErrors';
+import { NUMBER_TYPES } from './numberTypes';
 
 // Rules for react-hook-form. The limits are those of the server.
 
@@ -44,4 +45,14 @@ export const MFA_CODE_RULES = {
 /** Returns `rules` with a check that refuses blank text with `message`. */
 export function requireText(message, rules = SHORT_TEXT_RULES) {
   return { ...rules, validate: (text) => text.trim() !== '' || message };
+}
+
+/** Returns the rules of a required `NumberField` of `type`. */
+export function requireNumber(type) {
+  return {
+    validate: (text) => {
+      const { value, error } = NUMBER_TYPES[type].parseText(text);
+      return value !== null || getInputErrorMessage(type, error ?? 'required');
+    },
+  };
 }

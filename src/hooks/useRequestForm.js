@@ -8,7 +8,7 @@ import { getFieldErrorMessage } from '../constants/fieldErrors';
  */
 export function useRequestForm({ onSubmit, ...formOptions }) {
   const form = useForm(formOptions);
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
   function showError({ code, message, fields = {} }) {
     const fieldNames = Object.keys(fields).filter((name) => name in form.getValues());
@@ -26,5 +26,13 @@ export function useRequestForm({ onSubmit, ...formOptions }) {
     if (!isSubmitting) form.handleSubmit((values) => onSubmit(values).catch(showError))();
   }
 
-  return { ...form, submitForm, isDirty, isSubmitting, errorMessage: errors.root?.message };
+  return {
+    ...form,
+    submitForm,
+    isDirty,
+    isSubmitting,
+    isSaved: isSubmitSuccessful,
+    showError,
+    errorMessage: errors.root?.message,
+  };
 }

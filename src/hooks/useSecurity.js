@@ -7,7 +7,7 @@ import { useProfileChange } from './useProfileChange';
 
 const PASSKEYS_QUERY_KEY = ['passkeys'];
 const PASSKEY_FAILURE_MESSAGE =
-  "Couldn't create a passkey. This device may already have one, or may need a screen lock.";
+  "Couldn't create a passkey. This device may already have one, or need face, fingerprint or PIN unlock turned on.";
 
 export function usePasskeyList() {
   const client = useApiClient();

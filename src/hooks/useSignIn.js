@@ -3,8 +3,12 @@ import { useDevice } from '../context/DeviceContext';
 import { useApiClient } from './useApiClient';
 import { useSession } from './useSession';
 
-const PASSKEY_FAILURE_MESSAGE =
-  "Couldn't use a passkey on this device. Sign in with your password.";
+/** Android rejects with NoCredentials instead of showing a prompt with nothing to choose. */
+function getPasskeyFailureMessage(error) {
+  return error.message.includes('NoCredentials')
+    ? 'No passkey on this device. Sign in with your password, then set one up.'
+    : "Couldn't use a passkey on this device. Sign in with your password.";
+}
 
 /** Each action rejects with an error whose message is for the user. */
 export function useSignIn() {
@@ -29,7 +33,7 @@ export function useSignIn() {
   async function signInWithPasskey() {
     const { challengeId, options } = await authApi.startPasskeySignIn(client);
     const credential = await passkeys.getCredential(options).catch((cause) => {
-      throw new Error(PASSKEY_FAILURE_MESSAGE, { cause });
+      throw new Error(getPasskeyFailureMessage(cause), { cause });
     });
     if (!credential) return;
     const { token } = await authApi.completePasskeySignIn(client, { challengeId, credential });

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"net/http"
 	"net/url"
 	"regexp"
 	"strings"
@@ -34,6 +35,13 @@ var (
 )
 
 var urlPlaceholderReplacer = strings.NewReplacer("{vin}", "1", "{stockNumber}", "1", "{id}", "1")
+
+var (
+	errInvalidTimezone = apperror.New(http.StatusUnprocessableEntity, "invalid_timezone",
+		"Use a time zone name such as America/Chicago.").WithFields(apperror.Fields{"timezone": "invalid"})
+	errInvalidURLTemplate = apperror.New(http.StatusUnprocessableEntity, "invalid_url_template",
+		"Start the address with https:// and include {vin}, {stockNumber} or {id}.").WithFields(apperror.Fields{"vehicleUrlTemplate": "invalid"})
+)
 
 // UpdateDetails replaces a location's name, address and website fields.
 func (service *Service) UpdateDetails(ctx context.Context, actor access.Actor, locationID uuid.UUID, details api.LocationDetails) (api.Location, error) {
@@ -77,14 +85,13 @@ func validateDetails(details api.LocationDetails) error {
 	}
 	switch {
 	case !isValidTimezone(details.Timezone):
-		return apperror.Invalid("Use a time zone name such as America/Chicago.", apperror.Fields{"timezone": "invalid"})
+		return errInvalidTimezone
 	case details.Latitude == nil && details.Longitude != nil:
 		return apperror.Invalid("Enter the latitude too.", apperror.Fields{"latitude": "required"})
 	case details.Latitude != nil && details.Longitude == nil:
 		return apperror.Invalid("Enter the longitude too.", apperror.Fields{"longitude": "required"})
 	case details.VehicleURLTemplate != nil && !isValidURLTemplate(*details.VehicleURLTemplate):
-		return apperror.Invalid("Start the address with https:// and include {vin}, {stockNumber} or {id}.",
-			apperror.Fields{"vehicleUrlTemplate": "invalid"})
+		return errInvalidURLTemplate
 	default:
 		return nil
 	}

@@ -24,7 +24,7 @@ export default function SignInScreen({ navigation }) {
   const passkeySignIn = useMutation({
     mutationFn: signInWithPasskey,
     onMutate: () => form.clearErrors(),
-    onError: ({ message }) => form.setError('root', { message }),
+    onError: form.showError,
   });
 
   return (
