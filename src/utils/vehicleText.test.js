@@ -1,5 +1,5 @@
 import { buildVehicle } from '../../test/builders';
-import { formatVehicleSummary, formatVehicleTitle } from './vehicleText';
+import { describeSpecialPeriod, formatVehicleSummary, formatVehicleTitle } from './vehicleText';
 
 describe('formatVehicleTitle', () => {
   test('omits an empty trim', () => {
@@ -19,5 +19,16 @@ describe('formatVehicleSummary', () => {
     ['omits the age of a sold vehicle', { status: 'sold' }, 'U1001 · 38,210 mi'],
   ])('%s', (_, fields, expected) => {
     expect(formatVehicleSummary(buildVehicle(fields), '2027-01-13')).toBe(expected);
+  });
+});
+
+describe('describeSpecialPeriod', () => {
+  test.each([
+    [{ specialStart: '2027-03-11' }, 'The special starts Mar 11, 2027.'],
+    [{ specialEnd: '2027-03-10' }, 'The special runs through Mar 10, 2027.'],
+    [{ specialEnd: '2027-03-09' }, 'The special ended Mar 9, 2027.'],
+    [{}, 'The special has no end date.'],
+  ])('describes %j on 2027-03-10', (dates, expected) => {
+    expect(describeSpecialPeriod(dates, '2027-03-10')).toBe(expected);
   });
 });
