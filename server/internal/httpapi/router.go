@@ -72,7 +72,6 @@ func NewRouter(serverCtx context.Context, resources *infra.Resources, services S
 	}
 	router.Use(
 		logRequest,
-		gin.CustomRecoveryWithWriter(nil, respondToPanic),
 		policies.attachPolicy,
 		newDeadlineMiddleware(serverCtx),
 		setDefaultHeaders,
@@ -81,6 +80,8 @@ func NewRouter(serverCtx context.Context, resources *infra.Resources, services S
 		newAuthenticationMiddleware(services.Auth),
 		checkRequestText,
 		newCompressionMiddleware(),
+		// Last, because a panic that unwinds through the gzip writer sends a 200.
+		gin.CustomRecoveryWithWriter(nil, respondToPanic),
 	)
 	router.NoRoute(func(c *gin.Context) { respondError(c, apperror.ErrNotFound) })
 	router.NoMethod(func(c *gin.Context) { respondError(c, errMethodNotAllowed) })
