@@ -88,7 +88,8 @@ CREATE TABLE idempotency_keys (
     user_id uuid NOT NULL,
     key text NOT NULL,
     vehicle_id uuid NOT NULL,
-    photo_id uuid,
+    -- The answer to an upload, which a retry gets even after the photo was deleted.
+    photo jsonb,
     applied_version integer NOT NULL,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, key)

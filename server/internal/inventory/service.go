@@ -1,4 +1,5 @@
-// Package inventory holds vehicles, their rules and their history.
+// Package inventory holds vehicles, their rules and their history. api.Vehicle is the GORM model
+// of the vehicles table.
 package inventory
 
 import (
@@ -8,18 +9,9 @@ import (
 	"gorm.io/gorm"
 
 	"lotside/internal/api"
+	"lotside/internal/events"
 	"lotside/internal/infra"
 )
-
-// Service holds this package's operations.
-type Service struct {
-	db *gorm.DB
-}
-
-// NewService returns a Service and registers its jobs.
-func NewService(resources *infra.Resources, _ Decoder, _ ListingObserver) (*Service, error) {
-	return &Service{db: resources.DB}, nil
-}
 
 // Decoder describes a vehicle by its VIN.
 type Decoder interface {
@@ -29,4 +21,19 @@ type Decoder interface {
 // ListingObserver is called inside the transaction of each change that the public can see.
 type ListingObserver interface {
 	RecordListingChange(tx *gorm.DB, locationID, vehicleID uuid.UUID, changeSequence int64) error
+}
+
+// Service reads and changes vehicles on behalf of an actor.
+type Service struct {
+	db              *gorm.DB
+	events          *events.Bus
+	decoder         Decoder
+	listingObserver ListingObserver
+}
+
+// NewService returns a Service and registers its jobs.
+func NewService(resources *infra.Resources, decoder Decoder, listingObserver ListingObserver) (*Service, error) {
+	service := &Service{db: resources.DB, events: resources.Events, decoder: decoder, listingObserver: listingObserver}
+	err := resources.Jobs.Schedule("inventory:delete-expired-keys", "20 8 * * *", service.DeleteExpiredIdempotencyKeys)
+	return service, err
 }
