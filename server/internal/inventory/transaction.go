@@ -54,6 +54,18 @@ type change struct {
 	photos *PhotoChange
 }
 
+// RaiseChangeSequence locks the location and returns a new sequence, for a change to its listings
+// that edits no vehicle, such as the end of a special.
+func RaiseChangeSequence(tx *gorm.DB, locationID uuid.UUID) (int64, error) {
+	var changeSequence int64
+	err := tx.Raw("UPDATE location_sequences SET change_sequence = change_sequence + 1 WHERE location_id = ? RETURNING change_sequence", locationID).
+		Scan(&changeSequence).Error
+	if err != nil {
+		return 0, fmt.Errorf("raise change sequence of location %s: %w", locationID, err)
+	}
+	return changeSequence, nil
+}
+
 func (service *Service) lockLocation(tx *gorm.DB, actor access.Actor, locationID uuid.UUID) (*transaction, error) {
 	var changeSequence int64
 	err := tx.Raw("SELECT change_sequence FROM location_sequences WHERE location_id = ? FOR UPDATE", locationID).

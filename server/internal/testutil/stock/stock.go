@@ -117,3 +117,15 @@ func GenerateVIN() string {
 		}
 	}
 }
+
+type emptyDecoder struct{}
+
+func (emptyDecoder) Decode(context.Context, string, *uuid.UUID) (api.DecodedVIN, error) {
+	return api.DecodedVIN{}, nil
+}
+
+type noopListingObserver struct{}
+
+func (noopListingObserver) RecordListingChange(*gorm.DB, uuid.UUID, uuid.UUID, int64) error {
+	return nil
+}
