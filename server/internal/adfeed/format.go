@@ -3,9 +3,7 @@ package adfeed
 
 import (
 	"encoding/csv"
-	"fmt"
 	"io"
-	"iter"
 	"slices"
 
 	"lotside/internal/api"
@@ -49,33 +47,24 @@ func (format Format) GetStatus(location api.Location, listing api.Listing) api.C
 	}
 }
 
-// WriteCSV writes the header, and a line for each listing that has the required fields.
-func (format Format) WriteCSV(output io.Writer, location api.Location, listings iter.Seq2[api.Listing, error]) error {
-	writer := csv.NewWriter(output)
-	if err := writer.Write(format.buildHeader()); err != nil {
-		return fmt.Errorf("write header of %s feed: %w", format.Channel, err)
-	}
-	for listing, err := range listings {
-		if err != nil {
-			return err
-		}
-		if !format.GetStatus(location, listing).IsListed {
-			continue
-		}
-		if err := writer.Write(format.buildCells(row{Listing: listing, location: location})); err != nil {
-			return fmt.Errorf("write vehicle %s to %s feed: %w", listing.ID, format.Channel, err)
-		}
-	}
-	writer.Flush()
-	return writer.Error()
-}
-
-func (format Format) buildHeader() []string {
+// WriteHeader writes the line of column names.
+func (format Format) WriteHeader(output io.Writer) error {
 	names := make([]string, len(format.columns))
 	for index, column := range format.columns {
 		names[index] = column.name
 	}
-	return names
+	return csv.NewWriter(output).WriteAll([][]string{names})
+}
+
+// WriteRows writes a line for each of listings that has the required fields.
+func (format Format) WriteRows(output io.Writer, location api.Location, listings []api.Listing) error {
+	var records [][]string
+	for _, listing := range listings {
+		if format.GetStatus(location, listing).IsListed {
+			records = append(records, format.buildCells(row{Listing: listing, location: location}))
+		}
+	}
+	return csv.NewWriter(output).WriteAll(records)
 }
 
 func (format Format) buildCells(source row) []string {

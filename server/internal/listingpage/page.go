@@ -15,6 +15,9 @@ import (
 	"lotside/internal/apperror"
 )
 
+// ContentType is the media type of a Page.
+const ContentType = "text/html; charset=utf-8"
+
 // ContentSecurityPolicy allows nothing inline and nothing from another host. It leaves framing
 // open, so that a dealer can embed the pages.
 const ContentSecurityPolicy = "default-src 'none'; img-src 'self'; style-src 'self'; script-src 'self'; " +

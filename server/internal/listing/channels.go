@@ -1,0 +1,86 @@
+package listing
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"lotside/internal/access"
+	"lotside/internal/adfeed"
+	"lotside/internal/api"
+	"lotside/internal/apperror"
+	"lotside/internal/listingpage"
+)
+
+// BuildAddresses returns the public addresses of a location, with no webhook.
+func (service *Service) BuildAddresses(locationID uuid.UUID) api.Website {
+	baseURL := service.publicURL + "/public/locations/" + locationID.String()
+	return api.Website{
+		ListingPageURL:  service.publicURL + listingpage.GetLocationPath(locationID),
+		ListingsJSONURL: baseURL + "/vehicles",
+		GoogleFeedURL:   baseURL + "/feeds/google.csv",
+		MetaFeedURL:     baseURL + "/feeds/meta.csv",
+	}
+}
+
+// WriteFeed writes a location's advertising feed, with one batch of listings in memory at a time.
+func (service *Service) WriteFeed(ctx context.Context, output io.Writer, locationID uuid.UUID, format adfeed.Format) error {
+	snapshot, err := service.LoadSnapshot(ctx, locationID)
+	if err != nil {
+		return err
+	}
+	if err := format.WriteHeader(output); err != nil {
+		return err
+	}
+	return service.visitPublishedVehicles(ctx, snapshot, func(vehicles []api.Vehicle) error {
+		listings, err := service.loadListingsWithPhotos(ctx, snapshot, vehicles)
+		if err != nil {
+			return err
+		}
+		return format.WriteRows(output, snapshot.Location, listings)
+	})
+}
+
+// GetListingStatus says on which channels a vehicle is listed, and what keeps it off the others.
+func (service *Service) GetListingStatus(ctx context.Context, actor access.Actor, vehicleID uuid.UUID) (api.ListingStatus, error) {
+	var vehicle api.Vehicle
+	err := service.db.WithContext(ctx).Take(&vehicle, "id = ?", vehicleID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return api.ListingStatus{}, apperror.ErrNotFound
+	}
+	if err != nil {
+		return api.ListingStatus{}, fmt.Errorf("load vehicle %s: %w", vehicleID, err)
+	}
+	if _, err := actor.RequireMember(vehicle.LocationID); err != nil {
+		return api.ListingStatus{}, err
+	}
+	snapshot, err := service.LoadSnapshot(ctx, vehicle.LocationID)
+	if err != nil {
+		return api.ListingStatus{}, err
+	}
+
+	listing, err := service.loadListing(ctx, snapshot, vehicleID)
+	if errors.Is(err, ErrNotListed) {
+		return api.ListingStatus{URL: snapshot.buildVehicleURL(vehicle), Channels: []api.ChannelStatus{
+			buildChannelStatus(api.ChannelWebsite, false),
+			buildChannelStatus(api.ChannelGoogle, false),
+			buildChannelStatus(api.ChannelMeta, false),
+		}}, nil
+	}
+	if err != nil {
+		return api.ListingStatus{}, err
+	}
+	return api.ListingStatus{URL: listing.URL, Channels: []api.ChannelStatus{
+		buildChannelStatus(api.ChannelWebsite, true),
+		adfeed.Google.GetStatus(snapshot.Location, listing),
+		adfeed.Meta.GetStatus(snapshot.Location, listing),
+	}}, nil
+}
+
+func buildChannelStatus(channel api.Channel, isListed bool) api.ChannelStatus {
+	return api.ChannelStatus{Channel: channel, IsListed: isListed, MissingVehicleFields: []string{}, MissingLocationFields: []string{}}
+}
