@@ -30,7 +30,12 @@ func (h *handlers) GetListing(c *gin.Context, locationID, vehicleID uuid.UUID) {
 }
 
 func (h *handlers) GetListingStatus(c *gin.Context, vehicleID uuid.UUID) {
-	status, err := h.Listings.GetListingStatus(c.Request.Context(), getActor(c), vehicleID)
+	vehicle, err := h.Inventory.GetVehicle(c.Request.Context(), getActor(c), vehicleID)
+	if err != nil {
+		respondError(c, err)
+		return
+	}
+	status, err := h.Listings.GetListingStatus(c.Request.Context(), vehicle)
 	respondJSON(c, http.StatusOK, status, err)
 }
 

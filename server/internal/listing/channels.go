@@ -3,16 +3,12 @@ package listing
 import (
 	"context"
 	"errors"
-	"fmt"
 	"io"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
-	"lotside/internal/access"
 	"lotside/internal/adfeed"
 	"lotside/internal/api"
-	"lotside/internal/apperror"
 	"lotside/internal/listingpage"
 )
 
@@ -45,25 +41,14 @@ func (service *Service) WriteFeed(ctx context.Context, output io.Writer, locatio
 	})
 }
 
-// GetListingStatus says on which channels a vehicle is listed, and what keeps it off the others.
-func (service *Service) GetListingStatus(ctx context.Context, actor access.Actor, vehicleID uuid.UUID) (api.ListingStatus, error) {
-	var vehicle api.Vehicle
-	err := service.db.WithContext(ctx).Take(&vehicle, "id = ?", vehicleID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return api.ListingStatus{}, apperror.ErrNotFound
-	}
-	if err != nil {
-		return api.ListingStatus{}, fmt.Errorf("load vehicle %s: %w", vehicleID, err)
-	}
-	if _, err := actor.RequireMember(vehicle.LocationID); err != nil {
-		return api.ListingStatus{}, err
-	}
+// GetListingStatus says on which channels vehicle is listed, and what keeps it off the others.
+func (service *Service) GetListingStatus(ctx context.Context, vehicle api.Vehicle) (api.ListingStatus, error) {
 	snapshot, err := service.LoadSnapshot(ctx, vehicle.LocationID)
 	if err != nil {
 		return api.ListingStatus{}, err
 	}
 
-	listing, err := service.loadListing(ctx, snapshot, vehicleID)
+	listing, err := service.loadListing(ctx, snapshot, vehicle.ID)
 	if errors.Is(err, ErrNotListed) {
 		return api.ListingStatus{URL: snapshot.buildVehicleURL(vehicle), Channels: []api.ChannelStatus{
 			buildChannelStatus(api.ChannelWebsite, false),
