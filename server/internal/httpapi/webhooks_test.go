@@ -33,15 +33,15 @@ func TestSaveWebhookCompletesTypedAddress(t *testing.T) {
 func TestSaveWebhookRefusesUnusableAddress(t *testing.T) {
 	fixture := newWebsiteFixture(t)
 	for url, expectedCode := range map[string]string{
-		"https://10.1.2.3/":     "forbidden",
-		"http://93.184.215.14/": "forbidden",
-		"ftp://example.com/":    "invalid",
-		"our website":           "invalid",
-		" ":                     "required",
+		"https://10.1.2.3/":     "prohibited_url",
+		"http://93.184.215.14/": "prohibited_url",
+		"ftp://example.com/":    "invalid_url",
+		"our website":           "invalid_url",
+		" ":                     "validation_failed",
 	} {
 		failure := apitest.Decode[api.Error](t, fixture.saveWebhook(t, url), http.StatusUnprocessableEntity)
 
-		require.Equal(t, expectedCode, failure.Fields["url"], url)
+		require.Equal(t, expectedCode, failure.Code, url)
 	}
 }
 

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"lotside/internal/calendar"
+	"lotside/internal/database"
 	"lotside/internal/dealership"
 	"lotside/internal/inventory"
 	"lotside/internal/listing"
@@ -102,11 +103,5 @@ func (service *Service) createChanges(ctx context.Context, previous, current lis
 func replaceSnapshot(tx *gorm.DB, record webhook, snapshot listing.Snapshot) error {
 	result := tx.Where("location_id = ? AND snapshot_version = ?", record.LocationID, record.SnapshotVersion).
 		Select("snapshot", "snapshot_version").Updates(&webhook{Snapshot: snapshot, SnapshotVersion: record.SnapshotVersion + 1})
-	if result.Error != nil {
-		return fmt.Errorf("store snapshot of location %s: %w", record.LocationID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return fmt.Errorf("snapshot version %d of location %s is stale", record.SnapshotVersion, record.LocationID)
-	}
-	return nil
+	return database.RequireRow(result, fmt.Errorf("snapshot version %d of location %s is stale", record.SnapshotVersion, record.LocationID))
 }

@@ -7,6 +7,7 @@ import (
 	"encoding/base64"
 	"errors"
 	"fmt"
+	"net/http"
 	"strings"
 	"time"
 
@@ -31,8 +32,8 @@ const (
 
 var (
 	errNoWebhook     = apperror.NotFound("Save a webhook address first.")
-	errInvalidURL    = apperror.Invalid("Enter a web address, such as https://example.com/lotside.", apperror.Fields{"url": "invalid"})
-	errProhibitedURL = apperror.Invalid("Use a public address that starts with https://.", apperror.Fields{"url": "forbidden"})
+	errInvalidURL    = newURLError("invalid_url", "Enter a web address, such as https://example.com/lotside.")
+	errProhibitedURL = newURLError("prohibited_url", "Use a public address that starts with https://.")
 )
 
 // webhook is a row of the webhooks table.
@@ -142,6 +143,10 @@ func (service *Service) loadDetails(ctx context.Context, locationID uuid.UUID) (
 	}
 	signingSecret, err := service.cipher.Decrypt(record.EncryptedSecret)
 	return api.Webhook{URL: record.URL, Secret: signingSecret, LastDelivery: record.LastDelivery}, err
+}
+
+func newURLError(code, message string) error {
+	return apperror.New(http.StatusUnprocessableEntity, code, message).WithFields(apperror.Fields{"url": "invalid"})
 }
 
 func normalizeURL(typedURL string) string {
