@@ -1,5 +1,15 @@
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
+import { useWebsite } from '../../hooks/useWebsite';
+import WebsiteForm from './WebsiteForm';
 
 export default function WebsiteScreen() {
-  return <Screen title="Website" />;
+  const websiteQuery = useWebsite();
+  return (
+    <Screen title="Website">
+      <OfflineBanner />
+      <QueryState query={websiteQuery}>{(website) => <WebsiteForm website={website} />}</QueryState>
+    </Screen>
+  );
 }

@@ -27,7 +27,9 @@ function patchNode(current, next) {
 async function refreshPage() {
   const revision = latestRevision;
   if (revision === appliedRevision) return;
-  const response = await fetch(window.location.href, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+  const response = await fetch(window.location.href, {
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
   if (!PAGE_STATUSES.includes(response.status)) return;
   const nextDocument = new DOMParser().parseFromString(await response.text(), 'text/html');
   document.title = nextDocument.title;
