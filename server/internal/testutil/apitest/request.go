@@ -98,7 +98,7 @@ func encodeBody(t testing.TB, body any) (encoded []byte, contentType string) {
 	case []byte:
 		return body, "application/json"
 	case Upload:
-		return encodeUpload(t, body)
+		return EncodeUpload(t, body)
 	default:
 		encoded, err := json.Marshal(body)
 		require.NoError(t, err)
@@ -106,7 +106,8 @@ func encodeBody(t testing.TB, body any) (encoded []byte, contentType string) {
 	}
 }
 
-func encodeUpload(t testing.TB, upload Upload) (encoded []byte, contentType string) {
+// EncodeUpload returns upload as a multipart body.
+func EncodeUpload(t testing.TB, upload Upload) (encoded []byte, contentType string) {
 	t.Helper()
 	var buffer bytes.Buffer
 	writer := multipart.NewWriter(&buffer)
