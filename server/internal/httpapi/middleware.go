@@ -158,7 +158,7 @@ func getActor(c *gin.Context) access.Actor {
 
 // newCompressionMiddleware skips streams, which gzip would buffer, and media, which is compressed.
 func newCompressionMiddleware() gin.HandlerFunc {
-	compress := gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPaths([]string{"/media/"}), gzip.WithMinLength(1024))
+	compress := gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPaths([]string{"/media/"}))
 	return func(c *gin.Context) {
 		if !getPolicy(c).isStream {
 			compress(c)
