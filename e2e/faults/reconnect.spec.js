@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { startSimulatedDevice } from './simulatedDevice';
-import { expectDeviceToMatch, listServerStock } from './support';
+import { expectDeviceToMatch, generateUniqueVins, listServerStock } from './support';
 
 const VEHICLE_COUNT = 2_000;
 const BATCH_SIZE = 10;
@@ -11,11 +11,11 @@ test('a reconnect with 10 changed vehicles among 2,000 receives under 30 KB', as
   createVehicle,
 }) => {
   test.slow();
+  const vins = generateUniqueVins(VEHICLE_COUNT);
   const vehicles = [];
-  while (vehicles.length < VEHICLE_COUNT) {
-    vehicles.push(
-      ...(await Promise.all(Array.from({ length: BATCH_SIZE }, () => createVehicle()))),
-    );
+  while (vins.length > 0) {
+    const batch = vins.splice(0, BATCH_SIZE).map((vin) => createVehicle({ vin }));
+    vehicles.push(...(await Promise.all(batch)));
   }
   const device = await startSimulatedDevice({ user });
   device.network.emit(false);

@@ -9,6 +9,7 @@ import { projectPhotos } from '../../src/sync/projection';
 const PRIVATE_FIELD_NAMES = ['extColor', 'intColor', 'internalNote'];
 export const SHARED_FIELD_NAME = 'description';
 
+export const VIN_COUNT = 3;
 const STEP_COUNT = 50;
 
 function createWeightedArbitrary(weightsByValue) {
@@ -34,8 +35,8 @@ export function generateSchedule(seed) {
       goOnline: 3,
       killApp: 3,
     }),
-    deviceIndex: fc.nat(2),
-    vinIndex: fc.nat(2),
+    deviceIndex: fc.nat(PRIVATE_FIELD_NAMES.length - 1),
+    vinIndex: fc.nat(VIN_COUNT - 1),
     argument: fc.nat(7),
     delayMs: fc.nat(12),
   });

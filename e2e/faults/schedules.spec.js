@@ -1,14 +1,16 @@
-import { expect, generateVin, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   createExpectations,
   generateSchedule,
   resolveConflicts,
   runSteps,
   SHARED_FIELD_NAME,
+  VIN_COUNT,
 } from './schedule';
 import { startSimulatedDevice } from './simulatedDevice';
 import {
   expectDeviceToMatch,
+  generateUniqueVins,
   listAllItems,
   listServerPhotoIds,
   listServerStock,
@@ -71,12 +73,9 @@ async function expectPhotos(api, vehicle, { photos, isReordered }) {
   }
 }
 
-async function runSchedule({ seed, devices, location, api }) {
+async function runSchedule({ seed, vins, devices, location, api }) {
   const { steps, faults } = generateSchedule(seed);
-  const expectations = createExpectations(
-    [generateVin(), generateVin(), generateVin()],
-    devices.length,
-  );
+  const expectations = createExpectations(vins, devices.length);
   devices.forEach((device) => (device.getFault = () => faults.pop() ?? 'none'));
 
   await runSteps({ steps, devices, location, expectations });
@@ -110,6 +109,7 @@ for (let firstSeed = 1; firstSeed <= SCHEDULE_COUNT; firstSeed += SCHEDULES_PER_
     createUser,
   }) => {
     test.slow();
+    const vins = generateUniqueVins(SCHEDULES_PER_TEST * VIN_COUNT);
     const jpeg = await renderSmallJpeg();
     const devices = await Promise.all(
       ROLES.map(async (role) => startSimulatedDevice({ user: await createUser({ role }), jpeg })),
@@ -117,7 +117,7 @@ for (let firstSeed = 1; firstSeed <= SCHEDULE_COUNT; firstSeed += SCHEDULES_PER_
 
     for (let seed = firstSeed; seed <= lastSeed; seed += 1) {
       await test.step(`seed ${seed}`, () =>
-        runSchedule({ seed, devices, location, api: admin.api }));
+        runSchedule({ seed, vins: vins.splice(0, VIN_COUNT), devices, location, api: admin.api }));
     }
     await Promise.all(devices.map((device) => device.kill()));
   });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
+import { generateVin } from '../../dev/fakes/sampleBarcodes';
 import { isInStock } from '../../src/utils/vehicleText';
 
 /** A small JPEG, so that a run measures sync and not the server's image processing. */
@@ -8,6 +9,14 @@ export function renderSmallJpeg() {
   return sharp({ create: { width: 64, height: 48, channels: 3, background: 'gray' } })
     .jpeg()
     .toBuffer();
+}
+
+export function generateUniqueVins(count) {
+  const vins = new Set();
+  while (vins.size < count) {
+    vins.add(generateVin());
+  }
+  return [...vins];
 }
 
 export function pollFrequently(getValue) {

@@ -66,19 +66,21 @@ export function mergePatches(changes) {
 
 /**
  * Returns the outbox edit that merges a vehicle's later field changes into its rejected one and
- * requeues the result. A rejected change would otherwise block the edit that corrects it.
+ * requeues the result. A rejected change would otherwise block the edit that corrects it. The
+ * result replaces the last change, whose id the server has never seen and so cannot replay.
  */
 export function mergeIntoRejectedChange(changes, vehicleId) {
   const fieldChanges = selectFieldChanges(changes, vehicleId);
-  const [rejected, ...laterChanges] = fieldChanges;
-  if (rejected?.state !== 'failed' || laterChanges.length === 0) {
+  const [rejected] = fieldChanges;
+  if (fieldChanges.length < 2 || rejected.state !== 'failed') {
     return {};
   }
-  const merged = requeueChange(rejected, { patch: mergePatches(fieldChanges) });
+  const [{ id, ordinal }, ...earlierChanges] = [...fieldChanges].reverse();
+  const merged = requeueChange(rejected, { id, ordinal, patch: mergePatches(fieldChanges) });
   if (rejected.type === 'update') {
     merged.baseVersion = Math.min(...fieldChanges.map((change) => change.baseVersion));
   }
-  return { put: [merged], remove: laterChanges };
+  return { put: [merged], remove: earlierChanges };
 }
 
 /** Changes with one ordering key are sent one at a time. Different keys are independent. */

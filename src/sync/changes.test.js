@@ -45,10 +45,17 @@ describe('mergeIntoRejectedChange', () => {
   });
   const correction = buildChange({ id: 'change-2', patch: { stockNumber: 'B' }, baseVersion: 4 });
 
-  test('requeues one change with both patches and the older baseVersion', () => {
+  test('requeues one change with both patches, the older baseVersion and the unsent id', () => {
     expect(mergeIntoRejectedChange([rejected, correction], 'vehicle-1')).toMatchObject({
-      put: [{ state: 'queued', patch: { mileage: 1, stockNumber: 'B' }, baseVersion: 3 }],
-      remove: [{ id: 'change-2' }],
+      put: [
+        {
+          id: 'change-2',
+          state: 'queued',
+          patch: { mileage: 1, stockNumber: 'B' },
+          baseVersion: 3,
+        },
+      ],
+      remove: [{ id: 'change-1' }],
     });
   });
 

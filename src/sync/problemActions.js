@@ -2,12 +2,16 @@ import { buildPendingChange, requeueChange, selectVehicleChanges } from './chang
 import { buildResolvedPatch, describeConflict, isMergeable } from './conflicts';
 import { projectPhotos } from './projection';
 
+/** Lists the create last, so that a crash during removal leaves no change without its draft. */
+function selectDraftChanges(changes, vehicleId) {
+  const getRank = (change) => (change.type === 'create' ? 1 : 0);
+  return selectVehicleChanges(changes, vehicleId).sort(
+    (first, second) => getRank(first) - getRank(second),
+  );
+}
+
 /** The user's answers to conflicts and rejections. */
 export function createProblemActions({ outbox, uploadQueue, scheduler, generateUuid }) {
-  /** Lists the create last, so that a crash during removal leaves no change without its draft. */
-  const selectDraftChanges = (changes, vehicleId) =>
-    selectVehicleChanges(changes, vehicleId).reverse();
-
   function buildResendEdit({ changes, theirVehicle }, patch) {
     if (Object.keys(patch).length === 0) {
       return { remove: changes };
