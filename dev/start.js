@@ -31,6 +31,8 @@ function loadDevSettings() {
     CORS_ALLOWED_ORIGINS: `${previewUrl},http://127.0.0.1:${settings.METRO_PORT}`,
     PASSKEY_EXTRA_ORIGINS: previewUrl,
     EXPO_PUBLIC_SERVER_PORT: settings.SERVER_PORT,
+    // A lazy bundle's URL cannot name a module outside dev/.
+    EXPO_NO_METRO_LAZY: '1',
     ...settings,
   };
 }
