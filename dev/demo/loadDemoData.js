@@ -43,6 +43,7 @@ function buildVehicleFields(row, { location, disclaimerIds, stockSequence }) {
     locationId: location.id,
     stockNumber: `${isNew ? 'N' : 'U'}${stockSequence}`,
     stockDate: formatDateFromToday(-daysInStock, location.timezone),
+    transmission: 'Automatic',
     intColor: INTERIOR_COLORS[stockSequence % INTERIOR_COLORS.length],
     description: `This ${year} ${make} ${model} ${trim} is ready for a test drive. ${summary}`,
     dealerCost: listPrice && Math.round(listPrice * COST_TO_PRICE_RATIO),

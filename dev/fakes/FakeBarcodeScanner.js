@@ -2,10 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
 
-import { SAMPLE_BARCODES } from './sampleBarcodes';
+import { generateVin, SAMPLE_BARCODES } from './sampleBarcodes';
 
 const READ_COUNT = 6;
 const READ_INTERVAL_MS = 30;
+const BAR_WIDTHS = '131131311131131111311133111131'.repeat(4);
 
 export default function FakeBarcodeScanner({ onBarcodeScanned }) {
   const [typedPayload, setTypedPayload] = useState('');
@@ -45,6 +46,19 @@ export default function FakeBarcodeScanner({ onBarcodeScanned }) {
         />
         <SampleButton label="Emit" onPress={() => setBarcode({ payload: typedPayload })} />
       </View>
+      <Pressable
+        role="button"
+        aria-label="Sample barcode"
+        onPress={() => setBarcode({ payload: generateVin() })}
+        style={styles.sticker}
+      >
+        <View style={styles.bars}>
+          {[...BAR_WIDTHS].map((width, index) => (
+            <View key={index} style={[{ flex: Number(width) }, index % 2 === 0 && styles.bar]} />
+          ))}
+        </View>
+        <Text style={[styles.text, styles.label, styles.caption]}>Tap to simulate a scan</Text>
+      </Pressable>
     </LinearGradient>
   );
 }
@@ -69,6 +83,20 @@ const styles = StyleSheet.create({
     backgroundColor: '#FFFFFF1F',
   },
   input: { flexGrow: 8, minWidth: 0 },
-  text: { color: '#FFFFFF', fontSize: 13 },
+  text: { color: '#FFFFFF', fontFamily: 'Inter_500Medium', fontSize: 12 },
   label: { textAlign: 'center' },
+  sticker: {
+    position: 'absolute',
+    top: '50%',
+    width: 290,
+    gap: 4,
+    marginTop: -50,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 4,
+    backgroundColor: '#F1F5F9',
+  },
+  bars: { flexDirection: 'row', height: 50 },
+  bar: { backgroundColor: '#111827' },
+  caption: { color: '#111827' },
 });
