@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -82,10 +83,11 @@ func (service *Service) confirmPassword(db *gorm.DB, actor access.Actor, fieldNa
 // isCorrectPassword takes equally long for the zero User, so the response time does not reveal
 // whether an address has an account.
 func (service *Service) isCorrectPassword(user User, password string) bool {
-	hash := user.PasswordHash
-	if !user.HasPassword() {
-		hash = fmt.Sprintf("$2a$%02d$%s", service.settings.PasswordHashCost, strings.Repeat(".", bcryptPayloadLength))
-	}
-	isMatch := len(password) <= maxPasswordBytes && bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil
-	return isMatch && user.HasPassword()
+	hash := cmp.Or(user.PasswordHash, buildDummyHash(service.settings.PasswordHashCost))
+	return len(password) <= maxPasswordBytes && bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil
+}
+
+// buildDummyHash returns a well-formed hash whose digest is all zeros, which no password has.
+func buildDummyHash(cost int) string {
+	return fmt.Sprintf("$2a$%02d$%s", cost, strings.Repeat(".", bcryptPayloadLength))
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"lotside/internal/api"
 	"lotside/internal/apperror"
@@ -76,6 +77,21 @@ func NewUser(email, displayName string) (User, error) {
 		DisplayName: strings.TrimSpace(displayName),
 		ThemePref:   api.ThemePreferenceSystem,
 	}, nil
+}
+
+// SaveInvitedUser stores user, or completes an account with the same email that has no password
+// yet. It leaves an account that has a password unchanged.
+func SaveInvitedUser(tx *gorm.DB, user User) error {
+	result := tx.Clauses(clause.Returning{}, clause.OnConflict{
+		Columns:   []clause.Column{{Name: "email"}},
+		DoUpdates: clause.AssignmentColumns([]string{"display_name", "password_hash"}),
+		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("users.password_hash = ''")}},
+	}).Create(&user)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return result.Error
+	}
+	// An earlier link to choose the first password must not be able to replace this one.
+	return revokeAccess(tx, user.ID, uuid.Nil)
 }
 
 func updateUser(db *gorm.DB, userID uuid.UUID, columns map[string]any) error {

@@ -72,7 +72,7 @@ func redeemInvitation(tx *gorm.DB, token string, newUser *auth.User) (membership
 		return membership{}, err
 	}
 	if newUser != nil {
-		if err := saveInvitedUser(tx, newUser); err != nil {
+		if err := auth.SaveInvitedUser(tx, *newUser); err != nil {
 			return membership{}, err
 		}
 	}
@@ -86,13 +86,4 @@ func redeemInvitation(tx *gorm.DB, token string, newUser *auth.User) (membership
 	member := membership{UserID: user.ID, LocationID: record.LocationID, Role: record.Role}
 	// A role that an operator has granted since the invitation stays.
 	return member, tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&member).Error
-}
-
-// saveInvitedUser also completes an account that an operator created with no password.
-func saveInvitedUser(tx *gorm.DB, user *auth.User) error {
-	return tx.Clauses(clause.OnConflict{
-		Columns:   []clause.Column{{Name: "email"}},
-		DoUpdates: clause.AssignmentColumns([]string{"display_name", "password_hash"}),
-		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("users.password_hash = ''")}},
-	}).Create(user).Error
 }

@@ -6,6 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import ScrollContainer from '../../components/ScrollContainer';
 import SearchBox from '../../components/SearchBox';
 import SectionTitle from '../../components/SectionTitle';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSession } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
@@ -18,8 +19,9 @@ const ROLE_FILTER_OPTIONS = [
   { value: 'inventory', label: 'Specialists' },
 ];
 
-export default function TeamList({ team, onMemberPress, onInvitationPress }) {
+export default function TeamList({ team, onRefresh, onMemberPress, onInvitationPress }) {
   const { user } = useSession();
+  const refreshProps = usePullToRefresh(onRefresh);
   const [query, setQuery] = useState('');
   const [roleFilter, setRoleFilter] = useState(null);
 
@@ -33,7 +35,7 @@ export default function TeamList({ team, onMemberPress, onInvitationPress }) {
   const invitations = team.invitations.filter(matchesFilters);
 
   return (
-    <ScrollContainer>
+    <ScrollContainer {...refreshProps}>
       <SearchBox label="Name or email" value={query} onChangeText={setQuery} />
       <ChoiceChips
         scrollable

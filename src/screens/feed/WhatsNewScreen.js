@@ -7,10 +7,12 @@ import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import { sizes, spacing } from '../../constants/theme';
 import { useFeed } from '../../hooks/useFeed';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import FeedItemCard from './FeedItemCard';
 
 export default function WhatsNewScreen() {
   const { query, unreadCount, markFeedRead } = useFeed();
+  const refreshProps = usePullToRefresh(query.refetch);
   const newItemIds = useNewItemIds(query.data?.items.slice(0, unreadCount) ?? []);
 
   useFocusEffect(
@@ -24,6 +26,7 @@ export default function WhatsNewScreen() {
       <QueryState query={query}>
         {({ items }) => (
           <FlatList
+            {...refreshProps}
             data={items}
             renderItem={({ item }) => (
               <FeedItemCard item={item} isNew={newItemIds.includes(item.id)} />
