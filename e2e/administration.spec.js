@@ -4,7 +4,10 @@ import { expect, test, waitForMail } from './support/fixtures';
 import { clickButton, openDrawerDestination, openVehicleTab } from './support/navigation';
 import { expectInventory, openSetting, openTab, submitPassword } from './support/signIn';
 
-test('an invited person joins through the mailed link with the chosen role', async ({ openApp, page: browserPage }) => {
+test('an invited person joins through the mailed link with the chosen role', async ({
+  openApp,
+  page: browserPage,
+}) => {
   const invitee = { email: `${randomUUID()}@example.com`, password: 'invitee-password' };
   const { page: adminPhone } = await openApp();
   await openDrawerDestination(adminPhone, 'Team');
@@ -27,7 +30,10 @@ test('an invited person joins through the mailed link with the chosen role', asy
   await expect(page.getByText('Sales managerYour role at Northgate Motors')).toBeVisible();
 });
 
-test("removing a member closes the store on that member's phone", async ({ openApp, createUser }) => {
+test("removing a member closes the store on that member's phone", async ({
+  openApp,
+  createUser,
+}) => {
   const { page: memberPhone } = await openApp({ user: await createUser({ role: 'inventory' }) });
   await expectInventory(memberPhone);
   const { page } = await openApp();
@@ -40,9 +46,15 @@ test("removing a member closes the store on that member's phone", async ({ openA
   await expect(memberPhone.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
-test("a finance change reaches another phone's open estimate", async ({ openApp, createUser, createVehicle }) => {
+test("a finance change reaches another phone's open estimate", async ({
+  openApp,
+  createUser,
+  createVehicle,
+}) => {
   const vehicle = await createVehicle({ listPrice: 20000 });
-  const { page: managerPhone } = await openApp({ user: await createUser({ role: 'sales_manager' }) });
+  const { page: managerPhone } = await openApp({
+    user: await createUser({ role: 'sales_manager' }),
+  });
   await openVehicleTab(managerPhone, vehicle, 'Payments');
   await expect(managerPhone.getByTestId('payment-summary')).toContainText('$396.02');
   const { page } = await openApp();
@@ -54,13 +66,22 @@ test("a finance change reaches another phone's open estimate", async ({ openApp,
   await expect(managerPhone.getByTestId('payment-summary')).toContainText('$386.66');
 });
 
-test("a new item badges the What's New tab until it is opened", async ({ openApp, server, user }) => {
+test("a new item badges the What's New tab until it is opened", async ({
+  openApp,
+  server,
+  user,
+}) => {
   await user.api.post('/feed/read');
   const { page } = await openApp();
   await expectInventory(page);
   const badge = page.getByRole('tab', { name: "What's New" }).getByText('1', { exact: true });
 
-  await server.runCommand(['announcement', 'publish', '--title=Faster uploads', '--body=Photos resume by themselves.']);
+  await server.runCommand([
+    'announcement',
+    'publish',
+    '--title=Faster uploads',
+    '--body=Photos resume by themselves.',
+  ]);
   await expect(badge).toBeVisible();
   await openTab(page, "What's New");
 

@@ -16,7 +16,10 @@ async function addVirtualAuthenticator(page) {
   });
 }
 
-test('acceptance 12: a passkey signs an MFA user in with no code step', async ({ openApp, createUser }) => {
+test('acceptance 12: a passkey signs an MFA user in with no code step', async ({
+  openApp,
+  createUser,
+}) => {
   const user = await createUser({ passkeyPromptDismissed: false });
   const { secret } = await enrollMfa(user.api);
   const { page } = await openApp({ user: null, hasRealPasskeys: true });
@@ -55,7 +58,10 @@ test('a recovery code from MFA enrollment passes the code step', async ({ openAp
   const key = await page.getByText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).innerText();
   await page.getByLabel('6-digit code').fill(generateMfaCode(key.replaceAll(' ', '')));
   await clickButton(page, 'Verify and turn on');
-  const recoveryCode = await page.getByText(/^([A-Z2-7]{4}-){3}/).first().innerText();
+  const recoveryCode = await page
+    .getByText(/^([A-Z2-7]{4}-){3}/)
+    .first()
+    .innerText();
 
   const { page: secondPhone } = await openApp({ user: null });
   await submitPassword(secondPhone, user);

@@ -21,7 +21,12 @@ export default function TeamScreen() {
     <Screen title="Team">
       <QueryState query={query}>
         {(team) => (
-          <TeamList team={team} onRefresh={query.refetch} onMemberPress={setMember} onInvitationPress={setInvitation} />
+          <TeamList
+            team={team}
+            onRefresh={query.refetch}
+            onMemberPress={setMember}
+            onInvitationPress={setInvitation}
+          />
         )}
       </QueryState>
       <ActionBar>
