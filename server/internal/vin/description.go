@@ -2,7 +2,6 @@ package vin
 
 import (
 	"fmt"
-	"regexp"
 	"strings"
 
 	"lotside/internal/api"
@@ -14,8 +13,6 @@ import (
 const motorcycle = "Motorcycle"
 
 var (
-	upperCaseWordPattern = regexp.MustCompile(`\b[A-Z]{4,}\b`)
-
 	pickupBodiesByCab = vocabulary.NewSynonyms(map[string][]string{
 		"Regular cab pickup":  {"Regular"},
 		"Extended cab pickup": {"Extra"},
@@ -65,9 +62,7 @@ func describeModel(record vpic.Record) string {
 	if describeBody(record) == motorcycle {
 		return record.Model
 	}
-	return upperCaseWordPattern.ReplaceAllStringFunc(strings.TrimSuffix(record.Model, " (PHEV)"), func(word string) string {
-		return word[:1] + strings.ToLower(word[1:])
-	})
+	return vocabulary.FormatModelName(strings.TrimSuffix(record.Model, " (PHEV)"))
 }
 
 func describeBody(record vpic.Record) string {

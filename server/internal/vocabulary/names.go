@@ -1,6 +1,7 @@
 package vocabulary
 
 import (
+	"regexp"
 	"strings"
 
 	"golang.org/x/text/cases"
@@ -9,6 +10,9 @@ import (
 
 // maxInitialismLength covers BMW, GMC and BYD.
 const maxInitialismLength = 3
+
+// upperCaseWordPattern leaves out short words, which are mostly initials such as SEL and XLT.
+var upperCaseWordPattern = regexp.MustCompile(`\b[A-Z]{4,}\b`)
 
 // irregularMakes are the makes that the rule of FormatMake would spell wrongly.
 var irregularMakes = NewSynonyms(map[string][]string{
@@ -28,6 +32,13 @@ func FormatMake(name string) string {
 		return name
 	}
 	return cases.Title(language.AmericanEnglish).String(name)
+}
+
+// FormatModelName capitalizes the upper-case words of a model or trim, as in "Elantra Hybrid SEL".
+func FormatModelName(name string) string {
+	return upperCaseWordPattern.ReplaceAllStringFunc(name, func(word string) string {
+		return word[:1] + strings.ToLower(word[1:])
+	})
 }
 
 // HasMixedCase reports whether text has both upper-case and lower-case letters.

@@ -1,0 +1,141 @@
+package inventoryfile
+
+import (
+	"cmp"
+	"fmt"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+	"golang.org/x/text/width"
+
+	"lotside/internal/api"
+	"lotside/internal/csvcell"
+	"lotside/internal/spreadsheet"
+	"lotside/internal/vocabulary"
+)
+
+const maxURLLength = 2000
+
+var (
+	emptyMarkers            = []string{"NULL", "N/A", "#N/A", "NaN", "-", "--"}
+	spreadsheetErrorPattern = regexp.MustCompile(`^#(REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|#+)$`)
+	urlStartPattern         = regexp.MustCompile(`(?i)(?:^|[\s|,;])https?://`)
+
+	conditions = vocabulary.NewSynonyms(map[string][]string{
+		string(api.ConditionNew):       {"N"},
+		string(api.ConditionUsed):      {"U", "Pre-Owned"},
+		string(api.ConditionCertified): {"C", "CPO", "Certified Pre-Owned", "Certified Used"},
+	})
+	booleans = vocabulary.NewSynonyms(map[string][]string{
+		"true":  {"T", "Yes", "Y", "1", "X", "Certified", "CPO"},
+		"false": {"F", "No", "N", "0"},
+	})
+)
+
+// cellError says, in the user's words, why a cell cannot be read.
+type cellError struct {
+	code    string
+	message string
+}
+
+func newCellError(code, text, problem string) *cellError {
+	return &cellError{code: code, message: fmt.Sprintf("“%.40s” %s", text, problem)}
+}
+
+// cleanCell returns a cell's text without what exports add around it, or "" for no value.
+func cleanCell(cell string) string {
+	text := strings.Map(func(character rune) rune {
+		switch {
+		case character == '\n' || character == '\t':
+			return character
+		case unicode.IsSpace(character):
+			return ' '
+		case unicode.IsControl(character) || character == '\uFEFF' || character == '\u200B':
+			return -1
+		default:
+			return character
+		}
+	}, spreadsheet.NormalizeLineEnds(cell))
+	text = strings.TrimSpace(text)
+	// Exports write ="00710" to make Excel keep the zeros.
+	if quoted, isFormula := strings.CutPrefix(text, `="`); isFormula && strings.HasSuffix(quoted, `"`) {
+		text = strings.TrimSuffix(quoted, `"`)
+	}
+	text = csvcell.UnescapeFormula(text)
+	if slices.ContainsFunc(emptyMarkers, func(marker string) bool { return strings.EqualFold(marker, text) }) {
+		return ""
+	}
+	return norm.NFC.String(text)
+}
+
+func collapseSpaces(text string) string {
+	return strings.Join(strings.Fields(text), " ")
+}
+
+func parseLongText(text string) (string, *cellError) {
+	if strings.ContainsRune(text, unicode.ReplacementChar) {
+		return "", newCellError("invalid", text, "has a character that can't be read. Save the file as CSV UTF-8 or .xlsx.")
+	}
+	if spreadsheetErrorPattern.MatchString(text) {
+		return "", newCellError("invalid", text, "is a spreadsheet error, not a value.")
+	}
+	return text, nil
+}
+
+func parseShortText(text string) (string, *cellError) {
+	return parseLongText(collapseSpaces(width.Fold.String(text)))
+}
+
+func parseMake(text string) (string, *cellError) {
+	name, err := parseShortText(text)
+	return vocabulary.FormatMake(name), err
+}
+
+func parseModelName(text string) (string, *cellError) {
+	name, err := parseShortText(text)
+	if vocabulary.HasMixedCase(name) {
+		return name, err
+	}
+	return vocabulary.FormatModelName(name), err
+}
+
+// newTermParser returns a parser that translates a known synonym and keeps any other text.
+func newTermParser(synonyms vocabulary.Synonyms) cellParser[string] {
+	return func(text string) (string, *cellError) {
+		name, err := parseShortText(text)
+		return cmp.Or(synonyms.FindTerm(name), name), err
+	}
+}
+
+func parseCondition(text string) (api.Condition, *cellError) {
+	if term := conditions.FindTerm(text); term != "" {
+		return api.Condition(term), nil
+	}
+	return "", newCellError("invalid", text, "isn't New, Used or Certified.")
+}
+
+func parseBoolean(text string) (bool, *cellError) {
+	if term := booleans.FindTerm(text); term != "" {
+		return term == "true", nil
+	}
+	return false, newCellError("invalid", text, "isn't Yes or No.")
+}
+
+// parsePhotoURLs splits only before "http", because a URL can itself contain a comma.
+func parsePhotoURLs(text string) ([]string, *cellError) {
+	starts := urlStartPattern.FindAllStringIndex(text, -1)
+	if len(starts) == 0 {
+		return nil, newCellError("invalid", text, "isn't a photo link. A link starts with https://.")
+	}
+	urls := make([]string, len(starts))
+	for index, start := range slices.Backward(starts) {
+		urls[index], text = strings.Trim(text[start[0]:], " \t\n|,;"), text[:start[0]]
+		if len(urls[index]) > maxURLLength {
+			return nil, newCellError("too_long", urls[index], "starts a link of more than 2,000 characters.")
+		}
+	}
+	return urls, nil
+}
