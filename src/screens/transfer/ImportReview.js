@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+
+import ActionBar from '../../components/ActionBar';
+import AppButton from '../../components/AppButton';
+import ContentColumn from '../../components/ContentColumn';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { useBusyFlag } from '../../hooks/useBusyFlag';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useToast } from '../../hooks/useToast';
+import { countImportableRows } from '../../utils/imports';
+import { formatCount } from '../../utils/numbers';
+import ImportOptionsCard from './ImportOptionsCard';
+import ImportRowCard from './ImportRowCard';
+import ImportRowFilter from './ImportRowFilter';
+import ImportRowSheet from './ImportRowSheet';
+
+/** `draft`, `optionChange` and `submission` come from `useImportDraft`. */
+export default function ImportReview({ draft, optionChange, submission, onClose }) {
+  const { file, options, preview } = draft;
+  const { showError } = useToast();
+  const [selectedAction, setSelectedAction] = useState(null);
+  const [openRow, setOpenRow] = useState(null);
+  useBusyFlag(true);
+  useHardwareBack(onClose);
+
+  const visibleRows = useMemo(
+    () => preview.rows.filter((row) => selectedAction === null || row.action === selectedAction),
+    [preview, selectedAction],
+  );
+  const importableCount = countImportableRows(preview.rows);
+  const callbacks = { onError: (error) => showError(error.message) };
+
+  const header = (
+    <ContentColumn>
+      <ImportOptionsCard
+        preview={preview}
+        options={options}
+        isUpdating={optionChange.isPending}
+        onChange={(changes) => optionChange.mutate(changes, callbacks)}
+      />
+      {preview.notices.map((notice) => (
+        <Notice key={notice} message={notice} />
+      ))}
+      <ImportRowFilter rows={preview.rows} value={selectedAction} onChange={setSelectedAction} />
+    </ContentColumn>
+  );
+
+  return (
+    <Screen title="Review import" subtitle={file.name} onBack={onClose}>
+      <FlashList
+        data={visibleRows}
+        keyExtractor={(row) => String(row.rowNumber)}
+        renderItem={({ item }) => <ImportRowCard row={item} onPress={setOpenRow} />}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      <ActionBar>
+        <AppButton
+          grow
+          label={importableCount > 0 ? `Import ${formatCount(importableCount, 'vehicle')}` : 'Nothing to import'}
+          disabled={importableCount === 0}
+          loading={optionChange.isPending || submission.isPending}
+          onPress={() => submission.mutate(undefined, callbacks)}
+        />
+      </ActionBar>
+      {openRow && <ImportRowSheet row={openRow} onDismiss={() => setOpenRow(null)} />}
+    </Screen>
+  );
+}
