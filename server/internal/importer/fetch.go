@@ -53,7 +53,7 @@ func requestFile(ctx context.Context, client *outbound.Client, url string) (cont
 		return nil, "", fmt.Errorf("%w: %w", outbound.ErrInvalidURL, err)
 	}
 	// Image CDNs choose the format by this header.
-	request.Header.Set("Accept", "image/jpeg, image/png")
+	request.Header.Set("Accept", "image/jpeg, image/png, image/webp")
 	response, err := client.Do(request)
 	if err != nil {
 		return nil, "", err

@@ -12,7 +12,6 @@ import (
 
 // messagesByCode words the field error codes of inventory's rules for a row of a file.
 var messagesByCode = map[string]string{
-	"check_digit":          "This VIN fails its check digit, so it may have a typo.",
 	"duplicate":            "Another vehicle already has this.",
 	"too_long":             "This text is too long.",
 	"out_of_range":         "This value is too small or too large.",

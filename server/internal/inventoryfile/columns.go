@@ -6,6 +6,7 @@ import (
 	"maps"
 	"slices"
 	"strconv"
+	"strings"
 
 	"lotside/internal/api"
 	"lotside/internal/apperror"
@@ -91,7 +92,7 @@ func listColumns(table spreadsheet.Table) []*column {
 		}
 		source := &column{index: index, header: header}
 		_, source.unit = splitHeaderUnit(header)
-		_, source.hasValues = source.findRow(table.Rows, func(text string) bool { return text != "" && text != "0" })
+		_, source.hasValues = source.findRow(table.Rows, func(text string) bool { return strings.Trim(text, "$0., ") != "" })
 		source.candidate = findCandidate(source, table.Rows)
 		if countsByHeader[header]++; countsByHeader[header] > 1 {
 			source.header = fmt.Sprintf("%s (%d)", header, countsByHeader[header])

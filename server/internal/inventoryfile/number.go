@@ -4,7 +4,6 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"github.com/shopspring/decimal"
 	"golang.org/x/text/currency"
@@ -24,7 +23,8 @@ var (
 	quantityPattern = regexp.MustCompile(`^([^\d.,]*)(\d[\d.,' ]*(?:[eE][+-]?\d\d?)?)(\D*)$`)
 	// ambiguousNumberPattern matches 24.920, whose point can mark thousands or decimals.
 	ambiguousNumberPattern = regexp.MustCompile(`^[1-9]\d{0,2}\.\d{3}$`)
-	dollarUnitPattern      = regexp.MustCompile(`(?i)^(USD?)?\$?(USD|dollars)?$`)
+	dollarUnitPattern      = regexp.MustCompile(`(?i)^(USD?|\$|dollars)*$`)
+	currencySignPattern    = regexp.MustCompile(`^[A-Z]*\p{Sc}+([A-Z]{3})?$`)
 
 	maxQuantity       = decimal.New(1, 12)
 	kilometersPerMile = decimal.RequireFromString("1.609344")
@@ -99,7 +99,7 @@ func parsePrice(text string) (*money.Cents, *cellError) {
 
 func isCurrency(unit string) bool {
 	_, err := currency.ParseISO(unit)
-	return err == nil || strings.ContainsFunc(unit, func(character rune) bool { return unicode.Is(unicode.Sc, character) })
+	return err == nil || currencySignPattern.MatchString(unit)
 }
 
 // parseMileage returns whole miles.
