@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   title: { flex: 1 },
-  content: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'box-none' },
 });
