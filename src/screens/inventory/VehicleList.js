@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ErrorState from '../../components/ErrorState';
 import LoadingState from '../../components/LoadingState';
 import { spacing } from '../../constants/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import VehicleListItem from './VehicleListItem';
 
 const SCAN_BUTTON_CLEARANCE = 88;
@@ -27,7 +28,7 @@ export default function VehicleList({
   emptyState,
 }) {
   const listRef = useRef(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshing, onRefresh } = usePullToRefresh(list.refetch);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -51,12 +52,6 @@ export default function VehicleList({
     return <ErrorState error={list.error} onRetry={() => list.fetchNextPage()} />;
   }
 
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await list.refetch();
-    setIsRefreshing(false);
-  }
-
   function handleEndReached() {
     if (list.hasNextPage && !list.isFetchingNextPage) list.fetchNextPage();
   }
@@ -71,8 +66,8 @@ export default function VehicleList({
       ListHeaderComponent={list.vehicles.length > 0 ? header : null}
       ListEmptyComponent={emptyState}
       ListFooterComponent={renderFooter()}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
+      refreshing={refreshing}
+      onRefresh={onRefresh}
       onEndReached={handleEndReached}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
