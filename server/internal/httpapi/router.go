@@ -48,7 +48,6 @@ type Services struct {
 
 // handlers implements api.ServerInterface, with one file for each resource.
 type handlers struct {
-	api.ServerInterface
 	Services
 	resources *infra.Resources
 }
