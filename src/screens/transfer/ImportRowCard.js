@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import { IMPORT_ACTION_BADGES } from '../../constants/importLabels';
+import { spacing } from '../../constants/theme';
 import { getFieldLabel } from '../../constants/vehicleFields';
 import { formatImportError } from '../../utils/imports';
 import { formatMoney } from '../../utils/money';
