@@ -6,6 +6,7 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
+	"strings"
 	"sync"
 	"testing"
 
@@ -34,7 +35,7 @@ type Upload struct {
 	Fields   map[string]string
 }
 
-// Response is a complete answer that conforms to openapi.yaml.
+// Response is an answer that conforms to openapi.yaml. Body is nil for an event stream.
 type Response struct {
 	Status int
 	Header http.Header
@@ -75,6 +76,9 @@ func (server *Server) Send(t testing.TB, request Request) Response {
 	require.NoError(t, err)
 	defer func() { _ = httpResponse.Body.Close() }()
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header}
+	if strings.HasPrefix(response.Header.Get("Content-Type"), "text/event-stream") {
+		return response
+	}
 	response.Body, err = io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
 	validateResponse(t, httpRequest, response)

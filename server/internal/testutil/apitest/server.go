@@ -13,6 +13,7 @@ import (
 	"lotside/internal/application"
 	"lotside/internal/config"
 	"lotside/internal/testutil"
+	"lotside/internal/testutil/smtptest"
 )
 
 // Server is a running application, with its jobs and sockets.
@@ -23,10 +24,10 @@ type Server struct {
 	client *http.Client
 }
 
-// NewServer starts a server on a new database.
+// NewServer starts a server on a new database, with its own SMTP server.
 func NewServer(t testing.TB) *Server {
 	t.Helper()
-	return StartServer(t, testutil.NewConfig(t))
+	return StartServer(t, smtptest.NewServer(t).NewConfig(t))
 }
 
 // StartServer starts a server that stops when the test ends. Passing another server's Config

@@ -2,29 +2,21 @@ package stock
 
 import (
 	"errors"
-	"sync"
 
 	"lotside/internal/apperror"
+	"lotside/internal/testutil"
 )
 
 // CountConcurrentOutcomes starts callCount calls of request at once. It counts the successes under
 // "ok", each refusal under its code, and any other error under its message.
 func CountConcurrentOutcomes(callCount int, request func(index int) error) map[string]int {
-	errs := make([]error, callCount)
-	var group sync.WaitGroup
-	for index := range callCount {
-		group.Go(func() { errs[index] = request(index) })
-	}
-	group.Wait()
-
-	counts := map[string]int{}
-	for _, err := range errs {
+	failures := testutil.RunConcurrently(callCount, request)
+	counts := map[string]int{"ok": callCount - len(failures)}
+	for _, err := range failures {
 		if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
 			counts[refusal.Body.Code]++
-		} else if err != nil {
-			counts[err.Error()]++
 		} else {
-			counts["ok"]++
+			counts[err.Error()]++
 		}
 	}
 	return counts
