@@ -70,11 +70,8 @@ func (service *Service) ResetPassword(ctx context.Context, token, password strin
 	if err != nil {
 		return err
 	}
-	err = service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		result := tx.Delete(&passwordReset{}, "token_hash = ?", HashToken(token))
-		if err := database.RequireRow(result, ErrLinkExpired); err != nil {
-			return err
-		}
+	// Of concurrent uses of one link, all but the first find a changed password.
+	err = writeIfCredentialsUnchanged(service.db.WithContext(ctx), user, ErrLinkExpired, func(tx *gorm.DB) error {
 		if err := replacePassword(tx, user.ID, passwordHash, uuid.Nil); err != nil {
 			return err
 		}

@@ -41,14 +41,17 @@ func (service *Service) HashPassword(fieldName, password string) (string, error)
 // ChangePassword replaces the actor's password and ends their other sessions.
 func (service *Service) ChangePassword(ctx context.Context, actor access.Actor, request api.PasswordChangeRequest) error {
 	db := service.db.WithContext(ctx)
-	if err := service.confirmPassword(db, actor, "currentPassword", request.CurrentPassword); err != nil {
+	user, err := service.confirmPassword(db, actor, "currentPassword", request.CurrentPassword)
+	if err != nil {
 		return err
 	}
 	passwordHash, err := service.HashPassword("newPassword", request.NewPassword)
 	if err != nil {
 		return err
 	}
-	err = db.Transaction(func(tx *gorm.DB) error { return replacePassword(tx, actor.UserID, passwordHash, actor.SessionID) })
+	err = writeIfCredentialsUnchanged(db, user, ErrIncorrectPassword, func(tx *gorm.DB) error {
+		return replacePassword(tx, user.ID, passwordHash, actor.SessionID)
+	})
 	if err != nil {
 		return err
 	}
@@ -63,21 +66,21 @@ func replacePassword(tx *gorm.DB, userID uuid.UUID, passwordHash string, retaine
 	return revokeAccess(tx, userID, retainedSessionID)
 }
 
-// confirmPassword checks a signed-in user's password. Failures count toward the lockout, so an
-// unlocked phone cannot be used to guess it.
-func (service *Service) confirmPassword(db *gorm.DB, actor access.Actor, fieldName, password string) error {
+// confirmPassword returns the signed-in user if password is theirs. Failures count toward the
+// lockout, so an unlocked phone cannot be used to guess it.
+func (service *Service) confirmPassword(db *gorm.DB, actor access.Actor, fieldName, password string) (User, error) {
 	user, err := loadUser(db, actor.UserID)
 	if err != nil {
-		return err
+		return User{}, err
 	}
 	isCorrect := service.isCorrectPassword(user, password)
 	if err := recordAttempt(db, user.Email, isCorrect); err != nil {
-		return err
+		return User{}, err
 	}
 	if !isCorrect {
-		return ErrIncorrectPassword.WithFields(apperror.Fields{fieldName: "invalid"})
+		return User{}, ErrIncorrectPassword.WithFields(apperror.Fields{fieldName: "invalid"})
 	}
-	return nil
+	return user, nil
 }
 
 // isCorrectPassword takes equally long for the zero User, so the response time does not reveal

@@ -29,7 +29,8 @@ FROM sessions JOIN users ON users.id = sessions.user_id LEFT JOIN memberships ON
 WHERE sessions.id = ? AND sessions.last_used_at > ? AND sessions.created_at > ? AND NOT users.is_disabled`
 
 type session struct {
-	ID uuid.UUID
+	ID     uuid.UUID
+	UserID uuid.UUID
 }
 
 // Authenticate returns the actor of a session token, or apperror.ErrUnauthorized. It reads
@@ -65,7 +66,7 @@ func (service *Service) SignOut(ctx context.Context, actor access.Actor) error {
 // Reauthenticate confirms the password, which allows changes of second factors for a short time.
 func (service *Service) Reauthenticate(ctx context.Context, actor access.Actor, password string) error {
 	db := service.db.WithContext(ctx)
-	if err := service.confirmPassword(db, actor, "password", password); err != nil {
+	if _, err := service.confirmPassword(db, actor, "password", password); err != nil {
 		return err
 	}
 	return updateSessionTimestamp(db, actor.SessionID, "authenticated_at")
@@ -98,11 +99,11 @@ func (service *Service) startSession(db *gorm.DB, user User) (string, error) {
 	if err := requireActiveAccount(db, user); err != nil {
 		return "", err
 	}
-	// The condition on password_hash refuses a sign-in that a password reset has overtaken.
 	sessionID := uuid.New()
-	result := db.Exec(`INSERT INTO sessions (id, user_id) SELECT ?, id FROM users WHERE id = ? AND password_hash = ? FOR SHARE`,
-		sessionID, user.ID, user.PasswordHash)
-	if err := database.RequireRow(result, ErrBadCredentials); err != nil {
+	err := writeIfCredentialsUnchanged(db, user, ErrBadCredentials, func(tx *gorm.DB) error {
+		return tx.Create(&session{ID: sessionID, UserID: user.ID}).Error
+	})
+	if err != nil {
 		return "", fmt.Errorf("create session for user %s: %w", user.ID, err)
 	}
 	return service.tokenSigner.SignToken(sessionID)

@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"lotside/internal/api"
 )
@@ -40,7 +39,7 @@ func (service *Service) CompleteMFAChallenge(ctx context.Context, request api.MF
 		if err != nil {
 			return err
 		}
-		user, err := loadUser(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), *pending.UserID)
+		user, err := lockUser(tx, *pending.UserID)
 		if err != nil {
 			return err
 		}
@@ -74,7 +73,10 @@ func startMFAChallenge(db *gorm.DB, user User) (api.SignInResult, error) {
 		return api.SignInResult{}, err
 	}
 	pending := challenge{ID: uuid.New(), Purpose: purposeMFASignIn, UserID: &user.ID}
-	return api.SignInResult{MFARequired: true, ChallengeID: &pending.ID}, saveChallenge(db, pending, challengeLifetime)
+	err := writeIfCredentialsUnchanged(db, user, ErrBadCredentials, func(tx *gorm.DB) error {
+		return saveChallenge(tx, pending, challengeLifetime)
+	})
+	return api.SignInResult{MFARequired: true, ChallengeID: &pending.ID}, err
 }
 
 func (service *Service) completePasswordSignIn(db *gorm.DB, user User) (string, error) {

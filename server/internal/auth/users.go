@@ -62,6 +62,26 @@ func loadUser(db *gorm.DB, userID uuid.UUID) (User, error) {
 	return user, nil
 }
 
+func lockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
+	return loadUser(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), userID)
+}
+
+// writeIfCredentialsUnchanged runs write in a transaction, or returns refusal if the stored
+// credentials are no longer those of user. A bcrypt comparison is slow enough for a password reset
+// to commit during it.
+func writeIfCredentialsUnchanged(db *gorm.DB, user User, refusal error, write func(tx *gorm.DB) error) error {
+	return db.Transaction(func(tx *gorm.DB) error {
+		stored, err := lockUser(tx, user.ID)
+		if err != nil {
+			return err
+		}
+		if stored.IsDisabled || stored.PasswordHash != user.PasswordHash || stored.HasMFA() != user.HasMFA() {
+			return refusal
+		}
+		return write(tx)
+	})
+}
+
 // NewUser validates email and displayName, and returns an unsaved user with no password.
 func NewUser(email, displayName string) (User, error) {
 	address, err := mail.ParseAddress(email)
