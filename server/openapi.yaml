@@ -1533,12 +1533,15 @@ components:
         role: { $ref: '#/components/schemas/Role' }
     Invitation:
       type: object
-      required: [id, email, role, createdAt]
+      required: [id, email, role, createdAt, isExpired]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
         role: { $ref: '#/components/schemas/Role' }
         createdAt: { type: string, format: date-time }
+        isExpired:
+          type: boolean
+          description: True after 7 days, or once the inviter is no longer an admin. A resend renews it.
     InvitationRequest:
       type: object
       required: [email, role]

@@ -70,10 +70,10 @@ CREATE TABLE invitations (
     location_id uuid NOT NULL REFERENCES locations ON DELETE CASCADE,
     email text NOT NULL,
     role text NOT NULL CHECK (role IN ('inventory', 'sales_manager', 'admin')),
-    inviter_name text NOT NULL,
-    -- The mail job sets both.
+    inviter_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    -- Set by the mail job.
     token_hash bytea UNIQUE,
-    token_expires_at timestamptz,
+    -- Renewed by a resend.
     created_at timestamptz NOT NULL DEFAULT now(),
     UNIQUE (location_id, email)
 );

@@ -15,7 +15,9 @@ import (
 // InvitationLink is what the holder of an invitation's token may know.
 type InvitationLink struct {
 	Email        string
+	Role         api.Role
 	LocationName string
+	InviterName  string
 	// HasPassword is true if the address has an account, so that accepting needs no input.
 	HasPassword bool
 }
@@ -24,10 +26,12 @@ type InvitationLink struct {
 func (service *Service) LoadInvitationLink(ctx context.Context, token string) (InvitationLink, error) {
 	var link InvitationLink
 	result := service.db.WithContext(ctx).Table("invitations").
-		Select("invitations.email, locations.name AS location_name, coalesce(users.password_hash, '') <> '' AS has_password").
+		Select(`invitations.email, invitations.role, locations.name AS location_name, inviters.display_name AS inviter_name,
+			coalesce(invitees.password_hash, '') <> '' AS has_password`).
 		Joins("JOIN locations ON locations.id = invitations.location_id").
-		Joins("LEFT JOIN users ON users.email = invitations.email").
-		Find(&link, "token_hash = ? AND token_expires_at > now()", auth.HashToken(token))
+		Joins("JOIN users AS inviters ON inviters.id = invitations.inviter_id").
+		Joins("LEFT JOIN users AS invitees ON invitees.email = invitations.email").
+		Find(&link, "token_hash = ? AND NOT ?", auth.HashToken(token), buildExpiryCondition())
 	return link, database.RequireRow(result, auth.ErrLinkExpired)
 }
 
@@ -84,6 +88,6 @@ func redeemInvitation(tx *gorm.DB, token string, newUser *auth.User) (membership
 		return membership{}, auth.ErrAccountDisabled
 	}
 	member := membership{UserID: user.ID, LocationID: record.LocationID, Role: record.Role}
-	// A role that an operator has granted since the invitation stays.
+	// A role that an operator grants at the same moment stays.
 	return member, tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&member).Error
 }

@@ -3,6 +3,7 @@ package team
 import (
 	"context"
 	"crypto/rand"
+	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -16,7 +17,6 @@ import (
 	"lotside/internal/apperror"
 	"lotside/internal/auth"
 	"lotside/internal/database"
-	"lotside/internal/dealership"
 	"lotside/internal/jobs"
 	"lotside/internal/mail"
 )
@@ -39,9 +39,22 @@ var rolePhrases = map[api.Role]string{
 }
 
 type invitation struct {
-	api.Invitation
-	LocationID  uuid.UUID
-	InviterName string
+	ID         uuid.UUID
+	LocationID uuid.UUID
+	InviterID  uuid.UUID
+	Email      string
+	Role       api.Role
+	CreatedAt  time.Time
+}
+
+// buildExpiryCondition returns SQL that is true for an invitation that is too old, or whose inviter
+// is no longer an admin. So an admin cannot keep a link with which to return after their removal.
+func buildExpiryCondition() clause.Expr {
+	return gorm.Expr(`(invitations.created_at <= ? OR NOT EXISTS (
+		SELECT FROM memberships JOIN users ON users.id = memberships.user_id
+		WHERE users.id = invitations.inviter_id AND NOT users.is_disabled
+			AND memberships.location_id = invitations.location_id AND memberships.role = ?))`,
+		time.Now().Add(-auth.InvitationLifetime), api.RoleAdmin)
 }
 
 // CreateInvitation mails an invitation. Nobody becomes a member before they accept, so the result
@@ -54,11 +67,7 @@ func (service *Service) CreateInvitation(ctx context.Context, actor access.Actor
 	if err != nil {
 		return api.Invitation{}, err
 	}
-	record := invitation{
-		Invitation:  api.Invitation{ID: uuid.New(), Email: email, Role: request.Role},
-		LocationID:  locationID,
-		InviterName: actor.DisplayName,
-	}
+	record := invitation{ID: uuid.New(), LocationID: locationID, InviterID: actor.UserID, Email: email, Role: request.Role}
 	err = service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := refuseExistingMember(tx, locationID, email); err != nil {
 			return err
@@ -71,7 +80,7 @@ func (service *Service) CreateInvitation(ctx context.Context, actor access.Actor
 	if err != nil {
 		return api.Invitation{}, fmt.Errorf("create invitation at location %s: %w", locationID, err)
 	}
-	return record.Invitation, nil
+	return api.Invitation{ID: record.ID, Email: record.Email, Role: record.Role, CreatedAt: record.CreatedAt}, nil
 }
 
 // ResendInvitation mails a new link, which replaces the earlier one.
@@ -81,7 +90,7 @@ func (service *Service) ResendInvitation(ctx context.Context, actor access.Actor
 	}
 	return service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		result := tx.Model(&invitation{}).Where("id = ? AND location_id = ?", invitationID, locationID).
-			Updates(map[string]any{"inviter_name": actor.DisplayName, "created_at": time.Now()})
+			Updates(map[string]any{"inviter_id": actor.UserID, "token_hash": nil, "created_at": time.Now()})
 		if err := database.RequireRow(result, errInvitationNotFound); err != nil {
 			return fmt.Errorf("renew invitation %s: %w", invitationID, err)
 		}
@@ -100,8 +109,8 @@ func (service *Service) DeleteInvitation(ctx context.Context, actor access.Actor
 
 // DeleteExpiredTokens clears the tokens of expired links. Their invitations stay, to be resent.
 func (service *Service) DeleteExpiredTokens(ctx context.Context) error {
-	return service.db.WithContext(ctx).Model(&invitation{}).Where("token_expires_at < now()").
-		Updates(map[string]any{"token_hash": nil, "token_expires_at": nil}).Error
+	return service.db.WithContext(ctx).Model(&invitation{}).
+		Where("token_hash IS NOT NULL AND ?", buildExpiryCondition()).Update("token_hash", nil).Error
 }
 
 func refuseExistingMember(tx *gorm.DB, locationID uuid.UUID, email string) error {
@@ -116,21 +125,22 @@ func refuseExistingMember(tx *gorm.DB, locationID uuid.UUID, email string) error
 
 func (service *Service) sendInvitation(ctx context.Context, invitationID uuid.UUID) error {
 	token := rand.Text()
-	var record invitation
-	result := service.db.WithContext(ctx).Model(&record).Clauses(clause.Returning{}).Where("id = ?", invitationID).
-		Updates(map[string]any{"token_hash": auth.HashToken(token), "token_expires_at": time.Now().Add(auth.InvitationLifetime)})
-	// No row means that the invitation was withdrawn while the job waited.
-	if result.Error != nil || result.RowsAffected == 0 {
-		return result.Error
+	err := service.db.WithContext(ctx).Model(&invitation{ID: invitationID}).Update("token_hash", auth.HashToken(token)).Error
+	if err != nil {
+		return fmt.Errorf("store token of invitation %s: %w", invitationID, err)
 	}
-	location, err := dealership.LoadLocation(ctx, service.db, record.LocationID)
+	link, err := service.LoadInvitationLink(ctx, token)
+	// The invitation was withdrawn, or expired, while the job waited.
+	if errors.Is(err, auth.ErrLinkExpired) {
+		return nil
+	}
 	if err != nil {
 		return err
 	}
 	return service.mailSender.SendMessage(ctx, mail.Message{
-		To:          record.Email,
-		Subject:     fmt.Sprintf("Join %s on Lotside", location.Name),
-		Body:        fmt.Sprintf("%s invited you to %s on Lotside as %s.", record.InviterName, location.Name, rolePhrases[record.Role]),
+		To:          link.Email,
+		Subject:     fmt.Sprintf("Join %s on Lotside", link.LocationName),
+		Body:        fmt.Sprintf("%s invited you to %s on Lotside as %s.", link.InviterName, link.LocationName, rolePhrases[link.Role]),
 		ActionLabel: "Accept invitation",
 		ActionURL:   service.publicURL + "/account/accept-invitation?token=" + token,
 		Footnote:    "The link works once and expires in 7 days. If you didn't expect it, ignore this email.",

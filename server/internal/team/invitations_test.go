@@ -37,6 +37,11 @@ func (fixture fixture) trySignIn(t *testing.T, email, password string) error {
 	return err
 }
 
+func (fixture fixture) ageInvitationsBySevenDays(t *testing.T) {
+	t.Helper()
+	require.NoError(t, fixture.resources.DB.Exec("UPDATE invitations SET created_at = created_at - interval '168 hours'").Error)
+}
+
 func TestInvitationMailNamesInviterLocationAndRole(t *testing.T) {
 	fixture := newFixture(t)
 	testutil.RunJobs(t, fixture.resources)
@@ -116,9 +121,41 @@ func TestInvitationLinkExpiresAfterSevenDays(t *testing.T) {
 	fixture := newFixture(t)
 	_, token := fixture.inviteAddress(t, inviteeEmail)
 
-	require.NoError(t, fixture.resources.DB.Exec("UPDATE invitations SET token_expires_at = token_expires_at - interval '168 hours'").Error)
+	fixture.ageInvitationsBySevenDays(t)
 
 	require.ErrorIs(t, fixture.tryAcceptance(t, token), auth.ErrLinkExpired)
+}
+
+func TestGetTeamMarksExpiredInvitationUntilItIsResent(t *testing.T) {
+	fixture := newFixture(t)
+	invitationID, _ := fixture.inviteAddress(t, inviteeEmail)
+	fixture.ageInvitationsBySevenDays(t)
+	require.True(t, fixture.getTeam(t).Invitations[0].IsExpired)
+
+	require.NoError(t, fixture.service.ResendInvitation(t.Context(), fixture.admin, fixture.locationID, invitationID))
+
+	require.False(t, fixture.getTeam(t).Invitations[0].IsExpired)
+}
+
+func TestAdminCanResendInvitationOfRemovedAdmin(t *testing.T) {
+	fixture := newFixture(t)
+	invitationID, _ := fixture.inviteAddress(t, inviteeEmail)
+	otherAdmin := fixture.createMember(t, api.RoleAdmin)
+	require.NoError(t, fixture.service.RemoveMember(t.Context(), otherAdmin, fixture.locationID, fixture.admin.UserID))
+
+	require.NoError(t, fixture.service.ResendInvitation(t.Context(), otherAdmin, fixture.locationID, invitationID))
+
+	require.NoError(t, fixture.tryAcceptance(t, fixture.smtp.WaitForLinkToken(t)))
+}
+
+func TestDeleteExpiredTokensClearsTokenOfExpiredLink(t *testing.T) {
+	fixture := newFixture(t)
+	fixture.inviteAddress(t, inviteeEmail)
+	fixture.ageInvitationsBySevenDays(t)
+
+	require.NoError(t, fixture.service.DeleteExpiredTokens(t.Context()))
+
+	require.NoError(t, fixture.resources.DB.Take(&invitation{}, "token_hash IS NULL").Error)
 }
 
 func TestDeleteExpiredTokensKeepsCurrentLink(t *testing.T) {
@@ -174,4 +211,32 @@ func TestAddressCannotBeInvitedTwice(t *testing.T) {
 	_, err := fixture.tryInvitation(t, "INVITEE@example.com")
 
 	require.ErrorIs(t, err, ErrAlreadyInvited)
+}
+
+func TestInvitationExpiresWhenInviterIsNoLongerAdmin(t *testing.T) {
+	for name, statement := range map[string]string{
+		"removed":  "DELETE FROM memberships",
+		"demoted":  "UPDATE memberships SET role = 'sales_manager'",
+		"disabled": "UPDATE users SET is_disabled = true",
+	} {
+		t.Run(name, func(t *testing.T) {
+			fixture := newFixture(t)
+			_, token := fixture.inviteAddress(t, inviteeEmail)
+
+			require.NoError(t, fixture.resources.DB.Exec(statement).Error)
+
+			require.ErrorIs(t, fixture.tryAcceptance(t, token), auth.ErrLinkExpired)
+		})
+	}
+}
+
+func TestRemovedMemberCannotRejoinWithUnusedInvitation(t *testing.T) {
+	fixture := newFixture(t)
+	user, _ := fixture.createAdminOfOtherLocation(t)
+	_, token := fixture.inviteAddress(t, seed.GetEmail(user))
+	require.NoError(t, fixture.service.AddMembership(t.Context(), seed.GetEmail(user), fixture.locationID, api.RoleInventory))
+
+	require.NoError(t, fixture.service.RemoveMember(t.Context(), fixture.admin, fixture.locationID, user.UserID))
+
+	require.ErrorIs(t, fixture.tryAcceptance(t, token), auth.ErrLinkExpired)
 }

@@ -44,7 +44,8 @@ func (service *Service) GetTeam(ctx context.Context, actor access.Actor, locatio
 	if err != nil {
 		return api.Team{}, fmt.Errorf("list members of location %s: %w", locationID, err)
 	}
-	if err := db.Order("email").Find(&team.Invitations, "location_id = ?", locationID).Error; err != nil {
+	err = db.Select("*, ? AS is_expired", buildExpiryCondition()).Order("email").Find(&team.Invitations, "location_id = ?", locationID).Error
+	if err != nil {
 		return api.Team{}, fmt.Errorf("list invitations of location %s: %w", locationID, err)
 	}
 	return team, nil
@@ -61,8 +62,12 @@ func (service *Service) AddMembership(ctx context.Context, email string, locatio
 		return err
 	}
 	member := membership{UserID: user.ID, LocationID: locationID, Role: role}
-	return service.applyMembershipChange(ctx, member, func(tx *gorm.DB) *gorm.DB {
-		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&member)
+	return service.applyMembershipChange(ctx, member, func(tx *gorm.DB) error {
+		// An unused invitation would let the user return after their removal.
+		if err := tx.Delete(&invitation{}, "location_id = ? AND email = ?", locationID, user.Email).Error; err != nil {
+			return err
+		}
+		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&member).Error
 	})
 }
 
@@ -72,8 +77,9 @@ func (service *Service) ChangeRole(ctx context.Context, actor access.Actor, loca
 		return err
 	}
 	member := membership{UserID: userID, LocationID: locationID, Role: role}
-	return service.applyMembershipChange(ctx, member, func(tx *gorm.DB) *gorm.DB {
-		return tx.Model(&membership{}).Where("user_id = ? AND location_id = ?", userID, locationID).Update("role", role)
+	return service.applyMembershipChange(ctx, member, func(tx *gorm.DB) error {
+		result := tx.Model(&membership{}).Where("user_id = ? AND location_id = ?", userID, locationID).Update("role", role)
+		return database.RequireRow(result, errMemberNotFound)
 	})
 }
 
@@ -82,14 +88,15 @@ func (service *Service) RemoveMember(ctx context.Context, actor access.Actor, lo
 	if err := actor.RequireAdmin(locationID); err != nil {
 		return err
 	}
-	return service.applyMembershipChange(ctx, membership{UserID: userID, LocationID: locationID}, func(tx *gorm.DB) *gorm.DB {
-		return tx.Delete(&membership{}, "user_id = ? AND location_id = ?", userID, locationID)
+	return service.applyMembershipChange(ctx, membership{UserID: userID, LocationID: locationID}, func(tx *gorm.DB) error {
+		result := tx.Delete(&membership{}, "user_id = ? AND location_id = ?", userID, locationID)
+		return database.RequireRow(result, errMemberNotFound)
 	})
 }
 
-// applyMembershipChange runs the statement that results in target, whose Role is empty for a
-// removal. The lock on the location keeps two admins from demoting each other at once.
-func (service *Service) applyMembershipChange(ctx context.Context, target membership, runStatement func(tx *gorm.DB) *gorm.DB) error {
+// applyMembershipChange runs write, which results in target, whose Role is empty for a removal.
+// The lock on the location keeps two admins from demoting each other at once.
+func (service *Service) applyMembershipChange(ctx context.Context, target membership, write func(tx *gorm.DB) error) error {
 	err := service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		lockResult := tx.Exec("SELECT FROM locations WHERE id = ? FOR NO KEY UPDATE", target.LocationID)
 		if err := database.RequireRow(lockResult, apperror.NotFound("This location doesn't exist.")); err != nil {
@@ -100,7 +107,7 @@ func (service *Service) applyMembershipChange(ctx context.Context, target member
 				return err
 			}
 		}
-		return database.RequireRow(runStatement(tx), errMemberNotFound)
+		return write(tx)
 	})
 	if err != nil {
 		return fmt.Errorf("change membership at location %s: %w", target.LocationID, err)

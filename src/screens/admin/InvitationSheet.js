@@ -39,8 +39,8 @@ export default function InvitationSheet({ invitation, onClose }) {
       }
     >
       <AppText color="textSecondary">
-        Invited {formatDate(invitation.createdAt)}. A link works for 7 days, and resending replaces
-        it with a new one.
+        Invited {formatDate(invitation.createdAt)}. A link works for 7 days, as long as its sender
+        is an admin here. Resending replaces it with a new one.
       </AppText>
     </FormSheet>
   );

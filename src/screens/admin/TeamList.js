@@ -19,6 +19,10 @@ const ROLE_FILTER_OPTIONS = [
   { value: 'inventory', label: 'Specialists' },
 ];
 
+function describeInvitation({ isExpired, createdAt }) {
+  return isExpired ? 'Link expired. Tap to resend.' : `Invited ${formatDate(createdAt)}`;
+}
+
 export default function TeamList({ team, onRefresh, onMemberPress, onInvitationPress }) {
   const { user } = useSession();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -50,9 +54,11 @@ export default function TeamList({ team, onRefresh, onMemberPress, onInvitationP
       {invitations.map((invitation) => (
         <PersonCard
           key={invitation.id}
-          avatar={<Avatar icon="email-fast-outline" />}
+          avatar={
+            <Avatar icon={invitation.isExpired ? 'email-alert-outline' : 'email-fast-outline'} />
+          }
           title={invitation.email}
-          subtitle={`Invited ${formatDate(invitation.createdAt)}`}
+          subtitle={describeInvitation(invitation)}
           memberRole={invitation.role}
           onPress={() => onInvitationPress(invitation)}
         />

@@ -12,6 +12,7 @@ const INVITATION = {
   email: 'invitee@example.com',
   role: 'inventory',
   createdAt: '2027-01-05T12:00:00Z',
+  isExpired: false,
 };
 
 async function renderTeam(invitations = []) {
@@ -55,6 +56,12 @@ test('resends an open invitation', async () => {
   await pressButton('Resend');
 
   expect(await screen.findByText('Invitation sent again')).toBeOnTheScreen();
+});
+
+test('says that an invitation has expired', async () => {
+  await renderTeam([{ ...INVITATION, isExpired: true }]);
+
+  expect(await screen.findByText('Link expired. Tap to resend.')).toBeOnTheScreen();
 });
 
 test("shows a member's changed role", async () => {
