@@ -11,5 +11,9 @@ CREATE TABLE webhooks (
     paused_until timestamptz
 );
 
+-- For the count of a location's pending deliveries.
+CREATE INDEX pending_jobs_location_index ON pending_jobs (type, (payload ->> 'locationId'));
+
 -- +goose Down
+DROP INDEX pending_jobs_location_index;
 DROP TABLE webhooks;

@@ -2,12 +2,14 @@ package httpapi_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"lotside/internal/access"
 	"lotside/internal/api"
 	"lotside/internal/inventory"
 	"lotside/internal/testutil"
@@ -96,6 +98,27 @@ func TestWebhookDeliversAfterPauseEnds(t *testing.T) {
 
 	receiver.waitForRequest(t)
 	require.True(t, time.Now().After(pausedUntil))
+}
+
+func TestWebhookBacklogAtSlowReceiverDoesNotDelayAnotherLocation(t *testing.T) {
+	fixture := newWebsiteFixture(t)
+	receiver := fixture.startReceiver(t)
+	slowReceiver := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { <-t.Context().Done() }))
+	t.Cleanup(slowReceiver.Close)
+	slowLocationID := seed.CreateLocation(t, fixture.server.DB)
+	operator := access.NewOperator(slowLocationID)
+	_, err := fixture.server.Webhooks.SaveWebhook(t.Context(), operator, slowLocationID, api.WebhookRequest{URL: slowReceiver.URL})
+	require.NoError(t, err)
+	for range 100 {
+		require.NoError(t, fixture.server.Webhooks.RecordListingChange(fixture.server.DB, slowLocationID, uuid.New(), 1))
+	}
+
+	fixture.publishVehicle(t, api.VehicleFields{})
+
+	receiver.waitForRequest(t)
+	slowWebsite, err := fixture.server.Webhooks.GetWebsite(t.Context(), operator, slowLocationID)
+	require.NoError(t, err)
+	require.Nil(t, slowWebsite.Webhook.LastDelivery, "the delivery waited for a timeout of the slow receiver")
 }
 
 func TestWebhookDeliversStartOfSpecialWithHigherChangeSequence(t *testing.T) {

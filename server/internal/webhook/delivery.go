@@ -16,29 +16,18 @@ import (
 
 	"github.com/google/uuid"
 	standardwebhooks "github.com/standard-webhooks/standard-webhooks/libraries/go"
-	"gorm.io/gorm"
 
 	"lotside/internal/access"
 	"lotside/internal/api"
-	"lotside/internal/jobs"
 	"lotside/internal/outbound"
 )
 
 const (
 	deliveryTimeout = 10 * time.Second
-	// pauseDuration follows a timeout, so that a receiver that hangs cannot occupy every worker.
+	// pauseDuration follows a timeout, so that a receiver that hangs does not hold workers.
 	pauseDuration    = 30 * time.Second
 	maxResponseBytes = 64 << 10
 )
-
-// deliveryJob is retried for about 24 hours.
-var deliveryJob = jobs.Type[change]{Name: "webhook.deliver", MaxRetryCount: 150}
-
-// RecordListingChange queues a delivery in tx if the location has a webhook.
-func (service *Service) RecordListingChange(tx *gorm.DB, locationID, vehicleID uuid.UUID, changeSequence int64) error {
-	webhookQuery := tx.Model(&webhook{}).Select("1").Where("location_id = ?", locationID)
-	return deliveryJob.EnqueueIfExists(tx, webhookQuery, newChange(locationID, vehicleID, changeSequence))
-}
 
 // SendTestEvent delivers a webhook.test event at once, with no retry.
 func (service *Service) SendTestEvent(ctx context.Context, actor access.Actor, locationID uuid.UUID) (api.WebhookDelivery, error) {

@@ -65,7 +65,7 @@ func (service *Service) reconcileLocation(ctx context.Context, locationID uuid.U
 	}
 	return service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		for _, change := range changes {
-			if err := deliveryJob.Enqueue(tx, change); err != nil {
+			if err := enqueueDelivery(tx, change); err != nil {
 				return err
 			}
 		}

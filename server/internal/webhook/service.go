@@ -68,6 +68,7 @@ func NewService(resources *infra.Resources, listings *listing.Service) (*Service
 		client:   outbound.NewClient(resources.Config.OutboundAllowedCIDRs, deliveryTimeout),
 	}
 	deliveryJob.Handle(resources.Jobs, service.deliverChange)
+	backlogDeliveryJob.Handle(resources.Jobs, service.deliverChange)
 	dealership.LocationChangedJob.Handle(resources.Jobs, service.reconcileLocation)
 	return service, resources.Jobs.Schedule("webhook.check_dates", "* * * * *", service.EnqueueDateChanges)
 }
