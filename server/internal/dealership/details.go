@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"net/url"
 	"regexp"
 	"strings"
 	"time"
@@ -33,8 +32,6 @@ var (
 		"Etc/UTC":     "UTC",
 	}
 )
-
-var urlPlaceholderReplacer = strings.NewReplacer("{vin}", "1", "{stockNumber}", "1", "{id}", "1")
 
 var (
 	errInvalidTimezone = apperror.New(http.StatusUnprocessableEntity, "invalid_timezone",
@@ -103,13 +100,4 @@ func isValidTimezone(name string) bool {
 	}
 	_, err := time.LoadLocation(name)
 	return err == nil
-}
-
-func isValidURLTemplate(template string) bool {
-	expanded := urlPlaceholderReplacer.Replace(template)
-	if expanded == template || strings.ContainsAny(expanded, "{} ") {
-		return false
-	}
-	parsed, err := url.Parse(expanded)
-	return err == nil && parsed.Hostname() != "" && (parsed.Scheme == "https" || parsed.Scheme == "http")
 }

@@ -40,7 +40,7 @@ func (h *handlers) GetListingStatus(c *gin.Context, vehicleID uuid.UUID) {
 }
 
 func (h *handlers) StreamListingEvents(c *gin.Context, locationID uuid.UUID) {
-	revision, laterRevisions, err := h.Listings.WatchRevisions(c.Request.Context(), locationID)
+	revision, laterRevisions, err := h.Listings.WatchRevisions(c.Request.Context(), locationID, c.ClientIP())
 	if err != nil {
 		respondError(c, err)
 		return

@@ -1,12 +1,11 @@
 package listing
 
 import (
-	"net/url"
 	"slices"
-	"strings"
 
 	"lotside/internal/api"
 	"lotside/internal/calendar"
+	"lotside/internal/dealership"
 	"lotside/internal/inventory"
 	"lotside/internal/listingpage"
 )
@@ -86,12 +85,7 @@ func (snapshot Snapshot) buildVehicleURL(vehicle api.Vehicle) string {
 	if snapshot.Location.VehicleURLTemplate == nil {
 		return snapshot.PublicURL + listingpage.GetVehiclePath(vehicle.LocationID, vehicle.ID)
 	}
-	return strings.NewReplacer(
-		"{id}", vehicle.ID.String(),
-		"{vin}", vehicle.VIN,
-		// A placeholder can be in the path, where "+" is not a space.
-		"{stockNumber}", strings.ReplaceAll(url.QueryEscape(vehicle.StockNumber), "+", "%20"),
-	).Replace(*snapshot.Location.VehicleURLTemplate)
+	return dealership.ExpandURLTemplate(*snapshot.Location.VehicleURLTemplate, vehicle)
 }
 
 func (snapshot Snapshot) listDisclaimerTexts(vehicle api.Vehicle) []string {

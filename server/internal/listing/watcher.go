@@ -17,15 +17,17 @@ const (
 	pollInterval = 10 * time.Second
 	// maxSubscriberCount bounds the memory that anonymous clients can hold in one replica.
 	maxSubscriberCount = 5000
+	// maxSubscribersPerClient keeps one address from using up maxSubscriberCount.
+	maxSubscribersPerClient = 100
 )
 
 var errTooManySubscribers = apperror.New(http.StatusTooManyRequests, "rate_limited", "Too many event streams are open. Try again later.")
 
 // WatchRevisions returns a location's current revision, and a channel that receives the revision
 // after each change and every pollInterval, until ctx ends. A slow reader skips to the latest.
-func (service *Service) WatchRevisions(ctx context.Context, locationID uuid.UUID) (string, <-chan string, error) {
+func (service *Service) WatchRevisions(ctx context.Context, locationID uuid.UUID, clientIP string) (string, <-chan string, error) {
 	// Subscribing first leaves no interval in which a change is missed.
-	revisions, err := service.watcher.subscribe(ctx, locationID)
+	revisions, err := service.watcher.subscribe(ctx, locationID, clientIP)
 	if err != nil {
 		return "", nil, err
 	}
@@ -41,6 +43,7 @@ type revisionWatcher struct {
 	mutex               sync.Mutex
 	watchesByLocationID map[uuid.UUID]*locationWatch
 	subscriberCount     int
+	countsByClientIP    map[string]int
 }
 
 type locationWatch struct {
@@ -50,13 +53,13 @@ type locationWatch struct {
 }
 
 func newRevisionWatcher(loadRevision func(context.Context, uuid.UUID) (string, error)) *revisionWatcher {
-	return &revisionWatcher{loadRevision: loadRevision, watchesByLocationID: map[uuid.UUID]*locationWatch{}}
+	return &revisionWatcher{loadRevision: loadRevision, watchesByLocationID: map[uuid.UUID]*locationWatch{}, countsByClientIP: map[string]int{}}
 }
 
-func (watcher *revisionWatcher) subscribe(ctx context.Context, locationID uuid.UUID) (<-chan string, error) {
+func (watcher *revisionWatcher) subscribe(ctx context.Context, locationID uuid.UUID, clientIP string) (<-chan string, error) {
 	watcher.mutex.Lock()
 	defer watcher.mutex.Unlock()
-	if watcher.subscriberCount >= maxSubscriberCount {
+	if watcher.subscriberCount >= maxSubscriberCount || watcher.countsByClientIP[clientIP] >= maxSubscribersPerClient {
 		return nil, errTooManySubscribers
 	}
 	watch := watcher.watchesByLocationID[locationID]
@@ -69,16 +72,21 @@ func (watcher *revisionWatcher) subscribe(ctx context.Context, locationID uuid.U
 	subscriber := make(chan string, 1)
 	watch.subscribers[subscriber] = struct{}{}
 	watcher.subscriberCount++
-	context.AfterFunc(ctx, func() { watcher.unsubscribe(locationID, subscriber) })
+	watcher.countsByClientIP[clientIP]++
+	context.AfterFunc(ctx, func() { watcher.unsubscribe(locationID, clientIP, subscriber) })
 	return subscriber, nil
 }
 
-func (watcher *revisionWatcher) unsubscribe(locationID uuid.UUID, subscriber chan string) {
+func (watcher *revisionWatcher) unsubscribe(locationID uuid.UUID, clientIP string, subscriber chan string) {
 	watcher.mutex.Lock()
 	defer watcher.mutex.Unlock()
 	watch := watcher.watchesByLocationID[locationID]
 	delete(watch.subscribers, subscriber)
 	watcher.subscriberCount--
+	watcher.countsByClientIP[clientIP]--
+	if watcher.countsByClientIP[clientIP] == 0 {
+		delete(watcher.countsByClientIP, clientIP)
+	}
 	if len(watch.subscribers) == 0 {
 		watch.stop()
 		delete(watcher.watchesByLocationID, locationID)

@@ -14,6 +14,8 @@ import (
 	"lotside/internal/events"
 )
 
+const clientIP = "192.0.2.1"
+
 var (
 	watchedLocationID = uuid.New()
 	listingEvent      = events.Event{Type: events.VehicleUpdated, LocationID: watchedLocationID, AffectsListing: true}
@@ -80,15 +82,38 @@ func TestWatcherStopsPollingAfterLastSubscriberLeaves(t *testing.T) {
 	})
 }
 
-func TestWatcherRefusesSubscriberPastLimit(t *testing.T) {
+func TestWatcherRefusesSubscriberPastTotalLimit(t *testing.T) {
 	watcher, _ := newCountingWatcher()
-	for range 5000 {
+	for index := range 5000 {
+		require.NoError(t, trySubscribe(t.Context(), watcher, "2001:db8::"+strconv.Itoa(index)))
+	}
+
+	require.ErrorIs(t, trySubscribe(t.Context(), watcher, clientIP), errTooManySubscribers)
+}
+
+func TestWatcherRefusesOnlyClientPastItsOwnLimit(t *testing.T) {
+	watcher, _ := newCountingWatcher()
+	for range 100 {
 		mustSubscribe(t.Context(), t, watcher)
 	}
 
-	_, err := watcher.subscribe(t.Context(), watchedLocationID)
+	require.ErrorIs(t, trySubscribe(t.Context(), watcher, clientIP), errTooManySubscribers)
+	require.NoError(t, trySubscribe(t.Context(), watcher, "192.0.2.2"))
+}
 
-	require.ErrorIs(t, err, errTooManySubscribers)
+func TestWatcherAcceptsClientAgainAfterItsStreamsClose(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		watcher, _ := newCountingWatcher()
+		ctx, cancel := context.WithCancel(t.Context())
+		for range 100 {
+			mustSubscribe(ctx, t, watcher)
+		}
+
+		cancel()
+		synctest.Wait()
+
+		require.NoError(t, trySubscribe(t.Context(), watcher, clientIP))
+	})
 }
 
 // newCountingWatcher returns a watcher whose revision is the count of loads so far.
@@ -101,9 +126,14 @@ func newCountingWatcher() (*revisionWatcher, *atomic.Int64) {
 
 func mustSubscribe(ctx context.Context, t *testing.T, watcher *revisionWatcher) <-chan string {
 	t.Helper()
-	revisions, err := watcher.subscribe(ctx, watchedLocationID)
+	revisions, err := watcher.subscribe(ctx, watchedLocationID, clientIP)
 	require.NoError(t, err)
 	return revisions
+}
+
+func trySubscribe(ctx context.Context, watcher *revisionWatcher, clientIP string) error {
+	_, err := watcher.subscribe(ctx, watchedLocationID, clientIP)
+	return err
 }
 
 func publishAndWait(watcher *revisionWatcher, event events.Event) {
