@@ -38,7 +38,7 @@ func (h *handlers) GetPageAsset(c *gin.Context, fileName string) {
 
 func respondListingPage(c *gin.Context, page listingpage.Page, err error) {
 	if errors.Is(err, apperror.ErrNotFound) {
-		page, err = listingpage.RenderNotFound()
+		page, err = listingpage.RenderError(http.StatusNotFound)
 	}
 	if err != nil {
 		respondError(c, err)

@@ -30,7 +30,7 @@ var (
 	locationTemplate    = mustParseTemplate("location.gohtml")
 	vehicleTemplate     = mustParseTemplate("vehicle.gohtml")
 	unavailableTemplate = mustParseTemplate("unavailable.gohtml")
-	notFoundTemplate    = mustParseTemplate("not_found.gohtml")
+	errorTemplate       = mustParseTemplate("error.gohtml")
 )
 
 // Page is an HTML document with its HTTP status.
@@ -62,6 +62,12 @@ type UnavailableView struct {
 	OtherListings []api.Listing
 }
 
+type errorView struct {
+	// Location is nil, so the layout has no header or footer.
+	Location    *api.PublicLocation
+	IsTemporary bool
+}
+
 // RenderLocation renders a location's page.
 func RenderLocation(view LocationView) (Page, error) {
 	return renderPage(http.StatusOK, locationTemplate, view)
@@ -80,9 +86,10 @@ func RenderUnavailable(view UnavailableView) (Page, error) {
 	return renderPage(http.StatusNotFound, unavailableTemplate, view)
 }
 
-// RenderNotFound renders the page for an unknown location.
-func RenderNotFound() (Page, error) {
-	return renderPage(http.StatusNotFound, notFoundTemplate, struct{ Location *api.PublicLocation }{})
+// RenderError renders the page for a request that failed with the HTTP status.
+func RenderError(status int) (Page, error) {
+	isTemporary := status == http.StatusTooManyRequests || status >= http.StatusInternalServerError
+	return renderPage(status, errorTemplate, errorView{IsTemporary: isTemporary})
 }
 
 // GetLocationPath returns the address of a location's page, relative to PUBLIC_URL.
