@@ -24,7 +24,7 @@ func newMembershipAddCommand() *cobra.Command {
 		}),
 	}
 	addEmailFlag(command, &email)
-	command.Flags().Func("location-id", "`id` of the location", func(text string) error { return locationID.UnmarshalText([]byte(text)) })
+	command.Flags().TextVar(&locationID, "location-id", uuid.Nil, "id of the location")
 	command.Flags().StringVar(&role, "role", "", "inventory, sales_manager or admin")
 	requireFlags(command, "location-id", "role")
 	return command
