@@ -10,7 +10,7 @@ if (!apiUrl) {
   throw new Error('APP_SERVER_URL was not set for this build; see docs/building.md');
 }
 
-const device = createNativeDevice(apiUrl);
+const device = createNativeDevice();
 
 function Root() {
   return <App device={device} apiUrl={apiUrl} />;

@@ -11,8 +11,7 @@ const serverPort = process.env.EXPO_PUBLIC_SERVER_PORT;
 /** A phone reaches the server on the computer from which it loaded this bundle. */
 function createPhoneProps() {
   const [metroHostname] = Constants.expoConfig.hostUri.split(':');
-  const apiUrl = `http://${metroHostname}:${serverPort}`;
-  return { apiUrl, device: createNativeDevice(apiUrl) };
+  return { apiUrl: `http://${metroHostname}:${serverPort}`, device: createNativeDevice() };
 }
 
 /** The preview takes its options from the query string; docs/development.md lists them. */

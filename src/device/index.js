@@ -24,7 +24,7 @@ import { updates } from './updates';
  * Returns the adapters through which the app reaches native modules. Call it once, before the
  * first render: the splash screen then stays visible until `splashScreen.hide()`.
  */
-export function createNativeDevice(apiUrl) {
+export function createNativeDevice() {
   SplashScreen.preventAutoHideAsync();
   return {
     camera,
@@ -34,7 +34,7 @@ export function createNativeDevice(apiUrl) {
     keyValueStore,
     secureStore,
     passkeys,
-    network: createNetwork(apiUrl),
+    network: createNetwork(),
     appState,
     DatePicker,
     sharing,

@@ -20,7 +20,7 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('react-native-passkeys', () => ({}));
 
-const device = createNativeDevice('https://lotside.example.com');
+const device = createNativeDevice();
 
 function listMemberPaths(adapters) {
   return Object.entries(adapters).flatMap(([name, adapter]) =>

@@ -1,32 +1,46 @@
-import NetInfo from '@react-native-community/netinfo';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { AppState, NativeModules } from 'react-native';
 
 import { createNetwork } from './network';
 
-jest.mock('@react-native-community/netinfo', () => ({
-  configure: jest.fn(),
-  addEventListener: jest.fn(),
-}));
+// NetInfo's real JavaScript runs here, over jest-expo's mock of its native module.
+const { getCurrentState } = NativeModules.RNCNetInfo;
 
-test("checks reachability against the app's own server", () => {
-  createNetwork('https://lotside.example.com');
+async function subscribeWithNativeState(nativeState) {
+  getCurrentState.mockResolvedValue(nativeState);
+  const listener = jest.fn();
+  createNetwork().subscribe(listener);
+  await flushPromises();
+  return listener;
+}
 
-  expect(NetInfo.configure).toHaveBeenCalledWith({
-    reachabilityUrl: 'https://lotside.example.com/healthz',
-    reachabilityMethod: 'HEAD',
-    useNativeReachability: false,
-  });
+test('sends no reachability request', async () => {
+  global.fetch = jest.fn();
+
+  await subscribeWithNativeState({ isConnected: true });
+
+  expect(global.fetch).not.toHaveBeenCalled();
 });
 
 test.each([
-  [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
-  [{ isConnected: false, isInternetReachable: null }, false],
-])('reports %j as isOnline %s', (state, expected) => {
-  const listener = jest.fn();
-  NetInfo.addEventListener.mockImplementation((handleState) => handleState(state));
+  ['a network', { isConnected: true }, true],
+  ['a network with no internet access', { isConnected: true, isInternetReachable: false }, true],
+  ['an unknown state', { isConnected: null }, true],
+  ['airplane mode', { isConnected: false }, false],
+])('reports %s, %j, as %s', async (_, nativeState, expected) => {
+  const listener = await subscribeWithNativeState(nativeState);
 
-  createNetwork('https://lotside.example.com').subscribe(listener);
+  expect(listener).toHaveBeenLastCalledWith(expected);
+});
 
-  expect(listener).toHaveBeenCalledWith(expected);
+test('reports a network that returned while the app was in the background', async () => {
+  const listener = await subscribeWithNativeState({ isConnected: false });
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+  emitAppState('background');
+  getCurrentState.mockResolvedValue({ isConnected: true });
+
+  emitAppState('active');
+  await flushPromises();
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
