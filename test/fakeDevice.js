@@ -1,3 +1,4 @@
+import { createPermissionHook } from 'expo';
 import { randomUUID } from 'node:crypto';
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
@@ -27,15 +28,26 @@ function FakeDatePicker(props) {
 
 const mockAsync = (result) => jest.fn(async () => result);
 
+function buildPermission(status) {
+  return { status, granted: status === 'granted' };
+}
+
 /** Returns a `device.camera` whose permission is 'granted', 'denied' or 'undetermined'. */
 export function createFakeCamera(status = 'granted') {
-  const permission = { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
-  const requestPermission = mockAsync(permission);
-  const getPermission = mockAsync(permission);
+  let permission = buildPermission(status);
+  const requestPermission = jest.fn(async () => permission);
   return {
     CameraView: FakeCameraView,
-    usePermission: () => [permission, requestPermission, getPermission],
+    // Like expo-camera's hook, it returns a null permission until the first read resolves.
+    usePermission: createPermissionHook({
+      getMethod: async () => permission,
+      requestMethod: requestPermission,
+    }),
     requestPermission,
+    grantPermission() {
+      permission = buildPermission('granted');
+      return permission;
+    },
   };
 }
 

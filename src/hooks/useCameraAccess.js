@@ -1,26 +1,29 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
 
 /**
- * Returns 'pending', 'granted' or 'denied'. It asks for the permission on first use, and reads it
- * again on each return to the app, since the user may have granted it in the system settings.
+ * Returns 'pending', 'granted' or 'denied'. It requests a missing permission once a mount, even a
+ * denied one, because Android reports an expired "Only this time" as denied. After a permanent
+ * denial the OS shows no prompt, so each return from the system settings reads it again.
  */
 export function useCameraAccess() {
   const { appState, camera } = useDevice();
   const [permission, requestPermission, getPermission] = camera.usePermission();
-  const status = permission?.status;
+  const [isRequestAnswered, setIsRequestAnswered] = useState(false);
+  const isMissing = permission?.granted === false;
 
   useEffect(() => {
-    if (status === 'undetermined') requestPermission();
-  }, [requestPermission, status]);
+    if (isMissing) requestPermission().finally(() => setIsRequestAnswered(true));
+  }, [isMissing, requestPermission]);
 
   useEffect(() => {
-    if (status !== 'denied') return undefined;
+    if (!isRequestAnswered) return undefined;
     return appState.subscribe((isActive) => {
       if (isActive) getPermission();
     });
-  }, [appState, getPermission, status]);
+  }, [appState, getPermission, isRequestAnswered]);
 
-  return status === 'granted' || status === 'denied' ? status : 'pending';
+  if (permission?.granted) return 'granted';
+  return isRequestAnswered ? 'denied' : 'pending';
 }
