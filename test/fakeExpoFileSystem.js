@@ -1,19 +1,19 @@
 // An in-memory expo-file-system that throws where the native module does.
 import { posix } from 'node:path';
 
-export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
+export const Paths = { document: { uri: 'file:///documents' }, cache: { uri: 'file:///cache' } };
 
 export const disk = { contentsByUri: new Map(), directoryUris: new Set(), isFull: false };
 
 export function resetDisk() {
   disk.contentsByUri = new Map();
-  disk.directoryUris = new Set(Object.values(Paths));
+  disk.directoryUris = new Set([Paths.document.uri, Paths.cache.uri]);
   disk.isFull = false;
 }
 
 class Entry {
   constructor(...segments) {
-    this.uri = segments.join('/');
+    this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
   }
 
   get name() {

@@ -17,8 +17,10 @@ export function createMemoryFileStore({
   toUploadPart = (content, name) => ({ uri: content, name, type: 'image/jpeg' }),
 } = {}) {
   const files = new Map();
+  const deletedTemporaryUris = [];
   return {
     files,
+    deletedTemporaryUris,
     async importFile(uri, name) {
       requireFreeSpace(disk);
       files.set(name, await readSource(uri));
@@ -37,6 +39,9 @@ export function createMemoryFileStore({
     },
     async deleteFile(name) {
       files.delete(name);
+    },
+    async deleteTemporaryFile(uri) {
+      deletedTemporaryUris.push(uri);
     },
     async listFiles(directory) {
       return [...files.keys()].filter((name) => name.slice(0, name.lastIndexOf('/')) === directory);

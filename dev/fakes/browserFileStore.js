@@ -37,6 +37,8 @@ export const browserFileStore = {
     await del(name, files);
   },
 
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+
   async listFiles(directory) {
     const names = await keys(files);
     return names.filter((name) => name.slice(0, name.lastIndexOf('/')) === directory);

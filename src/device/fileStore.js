@@ -14,6 +14,12 @@ function prepareDestination(name) {
   return file;
 }
 
+function deleteIfExists(file) {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 /**
  * Durable files in the document directory. A name is relative, such as 'uploads/<id>.jpg'.
  * Persist names and never URIs, because the iOS container path changes when the app is updated.
@@ -53,9 +59,13 @@ export const fileStore = {
 
   /** Does nothing when `name` does not exist. */
   async deleteFile(name) {
-    const file = getFile(name);
-    if (file.exists) {
-      file.delete();
+    deleteIfExists(getFile(name));
+  },
+
+  /** Deletes a camera's or picker's output. Ignores a `uri` outside the cache directory. */
+  async deleteTemporaryFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) {
+      deleteIfExists(new File(uri));
     }
   },
 

@@ -79,6 +79,22 @@ test('deleteFile accepts an absent file', async () => {
   await expect(fileStore.deleteFile('uploads/1.jpg')).resolves.toBeUndefined();
 });
 
+test('deleteTemporaryFile removes a file in the cache directory', async () => {
+  disk.contentsByUri.set('file:///cache/Camera/1.jpg', 'JPEG');
+
+  await fileStore.deleteTemporaryFile('file:///cache/Camera/1.jpg');
+
+  expect(disk.contentsByUri.size).toBe(0);
+});
+
+test("deleteTemporaryFile keeps a photo in the user's library", async () => {
+  disk.contentsByUri.set('content://media/images/1', 'JPEG');
+
+  await fileStore.deleteTemporaryFile('content://media/images/1');
+
+  expect(disk.contentsByUri.size).toBe(1);
+});
+
 test('listFiles returns relative names and skips subdirectories', async () => {
   await fileStore.writeText('cache/a.json', '');
   await fileStore.writeText('cache/user-1/b.json', '');

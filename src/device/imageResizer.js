@@ -1,25 +1,13 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { runWhileBusy } from '../stores/busyStore';
-
 const MAX_LONG_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.8;
 
-let previousResize = Promise.resolve();
-
-export const imageResizer = {
-  /**
-   * Re-encodes any photo as a JPEG with no metadata, and resolves to `{uri, width, height}`.
-   * Calls run one at a time, in order, because a decoded 48 MP photo takes about 195 MB.
-   */
-  resizePhoto(uri) {
-    const resize = runWhileBusy(() => previousResize.then(() => convertToJpeg(uri)));
-    previousResize = Promise.allSettled([resize]);
-    return resize;
-  },
-};
-
-async function convertToJpeg(sourceUri) {
+/**
+ * Re-encodes any photo as a JPEG with no metadata, and resolves to `{uri, width, height}`. Await
+ * each call before the next, because a decoded 48 MP photo takes about 195 MB.
+ */
+async function resizePhoto(sourceUri) {
   const context = ImageManipulator.manipulate(sourceUri);
   let original;
   let resized;
@@ -41,3 +29,5 @@ async function convertToJpeg(sourceUri) {
     context.release();
   }
 }
+
+export const imageResizer = { resizePhoto };

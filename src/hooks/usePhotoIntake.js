@@ -1,11 +1,13 @@
 import { useStore } from 'zustand';
 
 import { MAX_PHOTO_COUNT, PHOTO_LIMIT_MESSAGE } from '../constants/photos';
+import { useDevice } from '../context/DeviceContext';
 import {
   addToPreparingCount,
   getPreparingCount,
   photoPreparationStore,
 } from '../stores/photoPreparationStore';
+import { ignoreError } from '../sync/concurrency';
 import { usePhotos } from './usePhotos';
 import { useToast } from './useToast';
 import { useVehicle } from './useVehicle';
@@ -15,6 +17,7 @@ import { useVehicle } from './useVehicle';
  * is requested, although it reaches the upload queue only after its capture and resize.
  */
 export function usePhotoIntake(vehicleId) {
+  const { fileStore } = useDevice();
   const toast = useToast();
   const { vehicle } = useVehicle(vehicleId);
   const { photos, addPhotos } = usePhotos(vehicleId);
@@ -34,7 +37,8 @@ export function usePhotoIntake(vehicleId) {
     addToPreparingCount(vehicleId, 1);
     try {
       const { uri } = await getSource();
-      await addPhotos([uri]);
+      // The OS keeps a full-size original in the cache directory until the disk is nearly full.
+      await addPhotos([uri]).finally(() => fileStore.deleteTemporaryFile(uri).catch(ignoreError));
       return true;
     } catch (error) {
       toast.showError(error.message);
