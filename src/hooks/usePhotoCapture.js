@@ -5,6 +5,17 @@ import { createMutex } from '../sync/concurrency';
 
 const CAPTURE_TIMEOUT_MS = 10_000;
 
+/** Android never settles a capture whose camera was closed or has not started. */
+function takePicture(camera) {
+  let timer;
+  const capture = camera.takePictureAsync();
+  const timeout = new Promise((resolve, reject) => {
+    const error = new Error(`takePictureAsync exceeded ${CAPTURE_TIMEOUT_MS} ms`);
+    timer = setTimeout(() => reject(error), CAPTURE_TIMEOUT_MS);
+  });
+  return Promise.race([capture, timeout]).finally(() => clearTimeout(timer));
+}
+
 /**
  * Returns `capturePhoto()`, which resolves to `{uri}` from the camera at `cameraRef`. Captures run
  * one at a time, because iOS rejects one that overlaps another. Unmounting the camera cancels its
@@ -29,7 +40,7 @@ export function usePhotoCapture() {
   async function capturePhoto() {
     setPendingCount((count) => count + 1);
     try {
-      return await runExclusive(() => cameraRef.current.takePictureAsync());
+      return await runExclusive(() => takePicture(cameraRef.current));
     } catch (cause) {
       throw new Error('The camera missed that photo. Take it again.', { cause });
     } finally {
