@@ -100,11 +100,8 @@ module.exports = {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#111827' },
       },
     ],
-    [
-      '@react-native-community/datetimepicker',
-      { android: { datePicker: { colorAccent: { light: BRAND_COLOR, dark: '#F87171' } } } },
-    ],
     ['expo-dev-client', { addGeneratedScheme: !release }],
+    ['./plugins/withAndroidAccentColor', { light: BRAND_COLOR, dark: '#F87171' }],
     './plugins/withoutMlKitTelemetry',
   ],
 };

@@ -62,6 +62,16 @@ describe('identity', () => {
   test("follows the system's theme", () => {
     expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });
+
+  test("colors Android's own controls in both themes", () => {
+    const { colors, colorsNight, styles } = config._internal.modResults.android;
+    const appTheme = styles.resources.style.find((style) => style.$.name === 'AppTheme');
+    const attributes = { name: 'colorAccent' };
+
+    expect(appTheme.item).toContainEqual({ $: attributes, _: '@color/colorAccent' });
+    expect(colors.resources.color).toContainEqual({ $: attributes, _: '#DC2626' });
+    expect(colorsNight.resources.color).toContainEqual({ $: attributes, _: '#F87171' });
+  });
 });
 
 describe('permissions', () => {
