@@ -5,11 +5,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
 
+import { useBusyFlag } from '../hooks/useBusyFlag';
+
 /**
  * Shows the system's date picker while mounted. `value` (optional) and the argument of
  * `onConfirm` are yyyy-MM-dd dates.
  */
 export default function DatePicker({ value, onConfirm, onDismiss }) {
+  useBusyFlag(true);
   const PlatformPicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
   return (
     <PlatformPicker

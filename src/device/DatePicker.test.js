@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { isAppBusy } from '../stores/busyStore';
 import DatePicker from './DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -71,4 +72,10 @@ describe('on iOS', () => {
     expect(onDismiss).toHaveBeenCalledTimes(1);
     expect(onConfirm).not.toHaveBeenCalled();
   });
+});
+
+test('an open date picker defers app updates', () => {
+  render(<DatePicker onConfirm={jest.fn()} onDismiss={jest.fn()} />);
+
+  expect(isAppBusy()).toBe(true);
 });

@@ -2,6 +2,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { disk, resetDisk } from '../../test/fakeExpoFileSystem';
+import { isAppBusy } from '../stores/busyStore';
 import { sharing } from './sharing';
 
 jest.mock('expo-file-system', () => require('../../test/fakeExpoFileSystem'));
@@ -28,4 +29,11 @@ test('shareFile replaces characters that have a meaning in a URI', async () => {
   await sharing.shareFile({ name: 'Ford/Lincoln #2.csv', mimeType: 'text/csv', text: '' });
 
   expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/Ford-Lincoln-2.csv');
+});
+
+test('an open share sheet defers app updates', async () => {
+  const share = sharing.shareFile({ name: 'stock.csv', mimeType: 'text/csv', text: '' });
+
+  expect(isAppBusy()).toBe(true);
+  await share;
 });
