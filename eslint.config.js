@@ -5,7 +5,16 @@ const globals = require('globals');
 const TEST_FILES = ['**/*.test.js', 'test/**'];
 
 // A layer imports only from the layers after it.
-const LAYERS = [['screens'], ['components'], ['hooks'], ['sync'], ['api'], ['utils', 'constants']];
+const LAYERS = [
+  ['navigation', 'screens'],
+  ['components', 'device', 'updates'],
+  ['hooks'],
+  ['context'],
+  ['sync'],
+  ['api'],
+  ['config', 'stores'],
+  ['constants', 'utils'],
+];
 
 const NATIVE_MODULES = [
   '@react-native-async-storage/async-storage',
@@ -26,6 +35,29 @@ const NATIVE_MODULES = [
   'expo-updates',
   'react-native-passkeys',
 ];
+
+// Chromium has all of these, so no test would fail on one. Hermes in React Native 0.86 has none.
+const HERMES_MESSAGE = 'Hermes does not implement it, so it throws on a phone.';
+const HERMES_MISSING_GLOBALS = [
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'location',
+  'sessionStorage',
+  'Temporal',
+];
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+// Matches `map.values().filter`, but not `Object.values(object).filter`.
+const ITERATOR_HELPER_SELECTOR =
+  "MemberExpression[property.name!='next'] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]";
 
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 
@@ -60,11 +92,33 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             {
+              target: toSourcePaths(['navigation', 'screens', 'components']),
+              from: toSourcePaths(['api', 'device']),
+              message: 'Use a hook.',
+            },
+            {
               target: '.',
               from: ['./dev', './e2e', './test'],
               message: 'The release contains no development or test code.',
             },
           ],
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+        { name: '__DEV__', message: 'Development-only behavior belongs in dev/.' },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map((member) => ({ ...member, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_SELECTOR, message: 'Hermes has no iterator helpers.' },
+        {
+          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+          message: 'Browser-only behavior belongs in dev/.',
         },
       ],
     },
