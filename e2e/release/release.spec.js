@@ -7,7 +7,7 @@ import { SERVER_BINARY_PATH } from '../../dev/stack/server';
 import { DEFAULT_SETTINGS, ROOT_DIRECTORY, STATE_DIRECTORY } from '../../dev/stack/settings';
 import packageJson from '../../package.json';
 import { expect, test } from '../support/fixtures';
-import { downloadAndHash, hasValidSignature, requestUpdate } from './updateClient';
+import { downloadAndHash, fetchManifest, hasValidSignature, requestUpdate } from './updateClient';
 
 const EXPORT_TIMEOUT_MS = 1_200_000;
 const MAX_BYTECODE_BYTES = 7_000_000;
@@ -27,8 +27,6 @@ const DEVELOPMENT_STRINGS = [
   'lotside-preview',
   'realPasskeys',
 ];
-
-const runtimeVersion = packageJson.version;
 
 const getRelativePath = (absolutePath) => path.relative(ROOT_DIRECTORY, absolutePath);
 
@@ -59,9 +57,15 @@ function exportUpdate() {
   });
 }
 
+const readExportedFile = (name) => readFileSync(path.join(EXPORT_DIRECTORY, name));
+
 function readBytecode(platform) {
-  const { fileMetadata } = JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, 'metadata.json')));
-  return readFileSync(path.join(EXPORT_DIRECTORY, fileMetadata[platform].bundle));
+  const { fileMetadata } = JSON.parse(readExportedFile('metadata.json'));
+  return readExportedFile(fileMetadata[platform].bundle);
+}
+
+function createClient(platform) {
+  return { platform, expoConfig: JSON.parse(readExportedFile('expoConfig.json')) };
 }
 
 // One export serves every test, and the rollback at the end depends on the publication.
@@ -78,10 +82,12 @@ test.beforeAll(async ({ server }) => {
 
 for (const platform of ['ios', 'android']) {
   test.describe(platform, () => {
+    let client;
     let update;
 
     test.beforeAll(async ({ server }) => {
-      update = await requestUpdate(server.url, { platform, runtimeVersion });
+      client = createClient(platform);
+      update = await requestUpdate(server.url, client);
     });
 
     test('the response declares protocol version 1', () => {
@@ -105,8 +111,21 @@ for (const platform of ['ios', 'android']) {
 
       expect(assets.map(({ fileExtension }) => fileExtension)).toContain('.ttf');
       for (const { url, hash } of [launchAsset, ...assets]) {
-        expect(await downloadAndHash(url), url).toBe(hash);
+        expect(await downloadAndHash(url, client), url).toBe(hash);
       }
+    });
+
+    test('a client that runs the update gets a 204 of protocol version 1', async ({ server }) => {
+      const currentUpdateId = JSON.parse(update.body).id;
+
+      const response = await fetchManifest(server.url, { ...client, currentUpdateId });
+
+      expect(response.status).toBe(204);
+      expect(response.headers.get('expo-protocol-version')).toBe('1');
+    });
+
+    test("the manifest stays out of the client's HTTP cache", () => {
+      expect(update.headers.get('Cache-Control')).toBe('no-store');
     });
 
     test('the bundle is Hermes bytecode', () => {
@@ -131,10 +150,10 @@ test('the server binary has no test login and no fake', () => {
 });
 
 test('rolling back the only update sends a signed directive', async ({ server }) => {
-  const flags = [`--runtime-version=${runtimeVersion}`, `--private-key=${PRIVATE_KEY_PATH}`];
+  const flags = [`--runtime-version=${packageJson.version}`, `--private-key=${PRIVATE_KEY_PATH}`];
   await server.runCommand(['update', 'rollback', ...flags]);
 
-  const directive = await requestUpdate(server.url, { platform: 'android', runtimeVersion });
+  const directive = await requestUpdate(server.url, createClient('android'));
 
   expect(JSON.parse(directive.body).type).toBe('rollBackToEmbedded');
   expect(hasValidSignature(directive, readFileSync(CERTIFICATE_PATH))).toBe(true);
