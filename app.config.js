@@ -71,6 +71,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // Without the scene life cycle, an app that is built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

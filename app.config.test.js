@@ -43,6 +43,14 @@ beforeAll(() => {
   [androidApplication] = androidManifest.application;
 }, 120_000);
 
+test('adopts the scene life cycle that Xcode 27 requires', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
 describe('identity', () => {
   test('takes both identifiers from the environment', () => {
     expect(config.ios.bundleIdentifier).toBe('com.example.ios');
