@@ -18,10 +18,9 @@ function exportUpdate() {
   if (!JSON.parse(publicConfig).extra?.apiUrl) {
     throw new Error('APP_SERVER_URL is required to export an update; see .env.example');
   }
-  runExpo(
-    ['export', '--platform=ios', '--platform=android', `--output-dir=${outputDirectory}`],
-    'inherit',
-  );
+  // With --source-maps, Hermes moves its debug information out of the bytecode that phones download.
+  const flags = ['--platform=ios', '--platform=android', '--source-maps'];
+  runExpo(['export', ...flags, `--output-dir=${outputDirectory}`], 'inherit');
   writeFileSync(path.join(outputDirectory, 'expoConfig.json'), publicConfig);
 }
 
