@@ -1854,6 +1854,7 @@ components:
             format: binary,
             description: 'CSV, TSV or xlsx; at most 50 MB and 20,000 rows.',
           }
+        fileName: { type: string, description: Replaces the filename of the file part. }
         columnMapping:
           type: string
           description: 'JSON that overrides the column of a field, such as {"listPrice": "Internet Price"}. null ignores the field.'
@@ -1861,9 +1862,10 @@ components:
         checkDigitOverride: { type: boolean }
     ImportColumn:
       type: object
-      required: [header, fieldName, candidateFieldName]
+      required: [header, sampleValue, fieldName, candidateFieldName]
       properties:
         header: { type: string }
+        sampleValue: { type: string, description: The start of the first value. It can be empty. }
         fieldName: { type: string, nullable: true, description: null for an ignored column. }
         candidateFieldName:
           { type: string, nullable: true, description: The field that the header could supply. }
