@@ -60,7 +60,11 @@ export default function AppHeader({
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    header: { backgroundColor: colors.header },
+    header: {
+      backgroundColor: colors.header,
+      borderBottomColor: colors.headerBorder,
+      borderBottomWidth: 1,
+    },
     row: {
       flexDirection: 'row',
       alignItems: 'center',

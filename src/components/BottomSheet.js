@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ export default function BottomSheet({
 }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <OverlayPortal>
       <Modal
@@ -26,7 +27,7 @@ export default function BottomSheet({
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss"
         style={styles.modal}
-        contentContainerStyle={styles.sheet}
+        contentContainerStyle={[styles.sheet, { width: Math.min(width, sizes.formMaxWidth) }]}
       >
         <View
           role="dialog"
@@ -41,6 +42,7 @@ export default function BottomSheet({
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
             contentContainerStyle={padded && styles.paddedContent}
           >
             {children}
@@ -54,12 +56,13 @@ export default function BottomSheet({
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    modal: { justifyContent: 'flex-end', marginBottom: 0 },
+    modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.lg },
+    // On iOS, Paper's Surface is two views, and `maxWidth` or a smaller `maxHeight` would clip only
+    // the inner one.
     sheet: {
       alignSelf: 'center',
-      width: '100%',
-      maxWidth: sizes.formMaxWidth,
-      maxHeight: '92%',
+      flexShrink: 1,
+      maxHeight: '100%',
       backgroundColor: colors.surface,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
@@ -73,6 +76,7 @@ const createStyles = (colors) =>
       paddingVertical: spacing.sm,
     },
     title: { flex: 1 },
+    scrollView: { flexGrow: 0 },
     paddedContent: { gap: spacing.md, paddingHorizontal: spacing.md },
     actions: {
       flexDirection: 'row',

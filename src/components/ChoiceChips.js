@@ -1,13 +1,14 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../constants/theme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { toggleValue } from '../utils/selection';
 import AppText from './AppText';
+import PressableOpacity from './PressableOpacity';
 
 /**
  * `options` is `[{value, label}]`. With `multiple`, `value` and the argument of `onChange` are
- * arrays. The chips wrap, or with `scrollable` stay on one line.
+ * arrays. The chips wrap. With `scrollable` they share one line, and scroll if it is too short.
  */
 export default function ChoiceChips({
   label,
@@ -23,25 +24,31 @@ export default function ChoiceChips({
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={[styles.row, !scrollable && styles.wrapped, style]}
+      style={[scrollable ? styles.fittedRow : styles.wrappedRow, style]}
     >
       {options.map((option) => {
         const isSelected = multiple ? value.includes(option.value) : value === option.value;
         return (
-          <Pressable
+          <PressableOpacity
             key={String(option.value)}
             role={multiple ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(multiple ? toggleValue(value, option.value) : option.value)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={[styles.target, scrollable && styles.fittedTarget]}
           >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
+            <View
+              style={[
+                styles.chip,
+                scrollable && styles.fittedChip,
+                isSelected && styles.selectedChip,
+              ]}
+            >
               <AppText variant="label" color={isSelected ? 'onAccentSurface' : 'text'}>
                 {option.label}
               </AppText>
             </View>
-          </Pressable>
+          </PressableOpacity>
         );
       })}
     </View>
@@ -54,6 +61,7 @@ export default function ChoiceChips({
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
     >
       {chips}
     </ScrollView>
@@ -63,10 +71,11 @@ export default function ChoiceChips({
 const createStyles = (colors) =>
   StyleSheet.create({
     scrollView: { flexGrow: 0, flexShrink: 0 },
-    row: { flexDirection: 'row', columnGap: 6 },
-    wrapped: { flexWrap: 'wrap' },
+    scrollContent: { flexGrow: 1 },
+    fittedRow: { flexGrow: 1, flexDirection: 'row', columnGap: spacing.xs },
+    wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
     target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-    pressed: { opacity: 0.6 },
+    fittedTarget: { flexGrow: 1 },
     chip: {
       alignItems: 'center',
       backgroundColor: colors.surface,
@@ -76,5 +85,6 @@ const createStyles = (colors) =>
       paddingHorizontal: spacing.sm + spacing.xs,
       paddingVertical: spacing.sm,
     },
+    fittedChip: { paddingHorizontal: spacing.sm - 1 },
     selectedChip: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
   });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from '../constants/paperTheme';
@@ -17,7 +17,10 @@ export default function CrashFallback() {
 
   return (
     <ThemeProvider theme={theme}>
-      <View style={[styles.screen, { backgroundColor: theme.colors.background }]}>
+      <ScrollView
+        style={{ backgroundColor: theme.colors.background }}
+        contentContainerStyle={styles.content}
+      >
         <EmptyState
           icon="car-wrench"
           title="Lotside hit a problem"
@@ -25,11 +28,11 @@ export default function CrashFallback() {
           actionLabel="Restart"
           onAction={() => updates.restartApp()}
         />
-      </View>
+      </ScrollView>
     </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  content: { flexGrow: 1 },
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { sizes } from '../constants/theme';
 import { useCurrentLocation } from '../hooks/useCurrentLocation';
 import HeaderTitle from './HeaderTitle';
 import LocationSheet from './LocationSheet';
+import PressableOpacity from './PressableOpacity';
 
 /** Shows `title` above the current location, and opens the location sheet if there are several. */
 export default function LocationHeaderTitle({ title }) {
@@ -15,14 +16,13 @@ export default function LocationHeaderTitle({ title }) {
   if (memberships.length < 2) return <HeaderTitle title={title} subtitle={subtitle} />;
   return (
     <>
-      <Pressable
-        role="button"
+      <PressableOpacity
         aria-label={`${title}, ${subtitle}. Switch store`}
         onPress={() => setIsSheetVisible(true)}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={styles.button}
       >
         <HeaderTitle title={title} subtitle={subtitle} subtitleIcon="chevron-down" />
-      </Pressable>
+      </PressableOpacity>
       <LocationSheet visible={isSheetVisible} onDismiss={() => setIsSheetVisible(false)} />
     </>
   );
@@ -30,5 +30,4 @@ export default function LocationHeaderTitle({ title }) {
 
 const styles = StyleSheet.create({
   button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  pressed: { opacity: 0.7 },
 });

@@ -1,36 +1,23 @@
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { sizes } from '../constants/theme';
-import Notice from './Notice';
+import { spacing } from '../constants/theme';
+import ToastMessage from './ToastMessage';
 
-// Clears the tab bar with the action bar or the floating button above it.
-const BOTTOM_OFFSET = 148;
-
-function createToastRenderer(tone) {
+function createToastRenderer(icon) {
   return function renderToast({ text1, isVisible }) {
-    return isVisible ? <Notice tone={tone} title={text1} style={styles.toast} /> : null;
+    return isVisible ? <ToastMessage icon={icon} message={text1} /> : null;
   };
 }
 
 const TOAST_CONFIG = {
-  success: createToastRenderer('success'),
-  info: createToastRenderer('info'),
-  error: createToastRenderer('danger'),
+  success: createToastRenderer('check-circle'),
+  info: createToastRenderer('information'),
+  error: createToastRenderer('alert'),
 };
 
+/** Shows toasts over the header, where they hide no content and no keyboard hides them. */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
-  );
+  return <Toast config={TOAST_CONFIG} position="top" topOffset={insets.top + spacing.sm} />;
 }
-
-const styles = StyleSheet.create({
-  toast: {
-    width: '90%',
-    maxWidth: sizes.dialogMaxWidth,
-    boxShadow: '0 4px 16px rgba(3, 7, 18, 0.28)',
-  },
-});

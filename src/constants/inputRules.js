@@ -1,5 +1,6 @@
 import { getInputErrorMessage } from './fieldErrors';
 import { NUMBER_TYPES } from './numberTypes';
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from './vehicleFields';
 
 // Rules for react-hook-form. The limits are those of the server.
 
@@ -7,11 +8,14 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 
 export const SHORT_TEXT_RULES = {
-  maxLength: { value: 200, message: getInputErrorMessage('shortText', 'too_long') },
+  maxLength: {
+    value: MAX_SHORT_TEXT_LENGTH,
+    message: getInputErrorMessage('shortText', 'too_long'),
+  },
 };
 
 export const LONG_TEXT_RULES = {
-  maxLength: { value: 10_000, message: getInputErrorMessage('longText', 'too_long') },
+  maxLength: { value: MAX_LONG_TEXT_LENGTH, message: getInputErrorMessage('longText', 'too_long') },
 };
 
 export const EMAIL_RULES = {

@@ -7,6 +7,7 @@ export const sizes = {
   formMaxWidth: 640,
   dialogMaxWidth: 440,
   drawerWidth: 256,
+  tabletMinShortSide: 540,
   tabletMinWidth: 768,
   permanentDrawerMinWidth: 1100,
 };
@@ -49,6 +50,7 @@ export const fixedColors = {
 export const lightColors = {
   ...fixedColors,
   header: '#DC2626',
+  headerBorder: '#DC2626',
   drawer: '#B91C1C',
   accent: '#DC2626',
   accentSurface: '#FEE2E2',
@@ -75,6 +77,7 @@ export const lightColors = {
 export const darkColors = {
   ...fixedColors,
   header: '#1F2937',
+  headerBorder: '#374151',
   drawer: '#1F2937',
   accent: '#F87171',
   accentSurface: '#4C1D24',

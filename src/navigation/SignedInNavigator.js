@@ -23,8 +23,11 @@ import DrawerNavigator from './DrawerNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 the back swipe starts anywhere by default, where it competes with a photo drag.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // No screen uses a modal `presentation`: iOS draws native modals above dialogs, sheets and toasts.
-const FULL_SCREEN_OPTIONS = { animation: 'fade_from_bottom' };
+const FULL_SCREEN_OPTIONS = { animation: 'fade_from_bottom', gestureEnabled: false };
 
 export default function SignedInNavigator({ isNewSession }) {
   const { passkeys } = useDevice();
@@ -39,7 +42,7 @@ export default function SignedInNavigator({ isNewSession }) {
   return (
     <Stack.Navigator
       initialRouteName={offersPasskey ? 'PasskeyPrompt' : 'Main'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
     >
       <Stack.Screen name="Main" component={DrawerNavigator} />
       <Stack.Screen name="PasskeyPrompt" component={PasskeyPromptScreen} />

@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useDevice } from '../../context/DeviceContext';
+import { formatDate } from '../../utils/dates';
 import SelectButton from './SelectButton';
 
 /** The field's value is a yyyy-MM-dd date, or '' when it is empty. */
@@ -21,7 +20,7 @@ export default function DateField({ control, name, rules, label, hint, clearable
     <>
       <SelectButton
         label={label}
-        text={field.value ? format(parseISO(field.value), 'MMM d, yyyy') : ''}
+        text={field.value ? formatDate(field.value) : ''}
         icon="calendar-outline"
         onPress={() => setIsPickerOpen(true)}
         onClear={clearable ? () => field.onChange('') : undefined}

@@ -3,15 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 
-const MIN_FIELD_WIDTH = 130;
-
-/** Lays fields side by side, and stacks them when large text leaves too little width. */
-export default function FieldRow({ children }) {
+/** Lays fields side by side, and stacks them when each would get less than `minFieldWidth`. */
+export default function FieldRow({ minFieldWidth = 130, children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((field) => (
-        <View key={field.key} style={[styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
+        <View key={field.key} style={[styles.cell, { flexBasis: minFieldWidth * fontScale }]}>
           {field}
         </View>
       ))}

@@ -6,6 +6,9 @@ import FieldMessage from './FieldMessage';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
+// An iOS number pad has no return key. With this hint, React Native adds a Done bar above it.
+const NUMBER_PAD = { enterKeyHint: 'done' };
+
 const INPUT_PROPS_BY_TYPE = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
@@ -14,10 +17,10 @@ const INPUT_PROPS_BY_TYPE = {
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   url: { ...VERBATIM, inputMode: 'url' },
   password: VERBATIM,
-  phone: { inputMode: 'tel' },
-  integer: { inputMode: 'numeric' },
-  decimal: { inputMode: 'decimal' },
-  oneTimeCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  phone: { ...NUMBER_PAD, inputMode: 'tel' },
+  integer: { ...NUMBER_PAD, inputMode: 'numeric' },
+  decimal: { ...NUMBER_PAD, inputMode: 'decimal' },
+  oneTimeCode: { ...NUMBER_PAD, inputMode: 'numeric', autoComplete: 'one-time-code' },
 };
 
 /** A text input with its label and message. `type` selects the keyboard. */

@@ -19,7 +19,7 @@ export default function PickerField({
   const selectedValues = pickerProps.multiple ? field.value : [field.value];
   const text = selectedValues
     .map((value) => options.find((option) => option.value === value)?.label ?? value)
-    .join(', ');
+    .join('\n');
 
   return (
     <>

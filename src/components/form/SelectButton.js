@@ -1,16 +1,18 @@
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppIconButton from '../AppIconButton';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import PressableOpacity from '../PressableOpacity';
 import FieldMessage from './FieldMessage';
 
 /** Looks like a text input and opens a picker. `onClear` adds a clear button while `text` is set. */
 export default function SelectButton({ label, text, icon, onPress, onClear, errorMessage, hint }) {
   const styles = useThemedStyles(createStyles);
   const isClearable = Boolean(text && onClear);
+  const labelColor = errorMessage ? 'danger' : 'textSecondary';
 
   function handlePress() {
     Keyboard.dismiss();
@@ -20,23 +22,26 @@ export default function SelectButton({ label, text, icon, onPress, onClear, erro
   return (
     <View>
       <View style={[styles.outline, errorMessage && styles.errorOutline]}>
-        <Pressable
-          role="button"
+        <PressableOpacity
           aria-label={text ? `${label}, ${text}` : label}
           onPress={handlePress}
-          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+          style={styles.button}
         >
-          <View style={styles.text}>
-            <AppText variant={text ? 'small' : 'body'} color="textSecondary">
-              {label}
-            </AppText>
-            {text ? <AppText>{text}</AppText> : null}
-          </View>
+          <AppText color={text ? 'text' : labelColor} style={styles.text}>
+            {text || label}
+          </AppText>
           {!isClearable && <Icon name={icon} style={styles.icon} />}
-        </Pressable>
+        </PressableOpacity>
         {isClearable && (
           <AppIconButton icon="close" size={20} label={`Clear ${label}`} onPress={onClear} />
         )}
+        {text ? (
+          <View aria-hidden style={styles.floatingLabel}>
+            <AppText variant="small" color={labelColor} maxFontSizeMultiplier={1.5}>
+              {label}
+            </AppText>
+          </View>
+        ) : null}
       </View>
       <FieldMessage errorMessage={errorMessage} hint={hint} />
     </View>
@@ -60,10 +65,18 @@ const createStyles = (colors) =>
       flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
-      minHeight: 48,
-      paddingLeft: spacing.md,
+      minHeight: sizes.touchTarget,
+      paddingLeft: spacing.md - 1,
     },
-    pressed: { opacity: 0.6 },
-    text: { flex: 1, paddingVertical: spacing.xs },
-    icon: { marginRight: spacing.sm + spacing.xs },
+    text: { flex: 1, paddingVertical: spacing.sm + spacing.xs },
+    icon: { marginLeft: spacing.xs, marginRight: spacing.sm + spacing.xs },
+    floatingLabel: {
+      position: 'absolute',
+      top: 0,
+      left: spacing.sm,
+      backgroundColor: colors.surface,
+      paddingHorizontal: 6,
+      pointerEvents: 'none',
+      transform: [{ translateY: '-50%' }],
+    },
   });

@@ -1,20 +1,21 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { sizes, spacing } from '../../constants/theme';
 import AppText from '../AppText';
+import PressableOpacity from '../PressableOpacity';
 
 /** The whole row is the touch target and the accessible control; the switch only shows `value`. */
 export default function SwitchRow({ label, hint, value, onChange, disabled = false }) {
   return (
-    <Pressable
+    <PressableOpacity
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={styles.text}>
         <AppText>{label}</AppText>
@@ -27,7 +28,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled = fal
       <View aria-hidden style={styles.indicator}>
         <Switch value={value} disabled={disabled} />
       </View>
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -38,7 +39,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  pressed: { opacity: 0.7 },
   text: { flex: 1 },
   indicator: { pointerEvents: 'none' },
 });

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import PressableOpacity from '../../components/PressableOpacity';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { VEHICLE_FILTERS } from '../../utils/vehicleFilters';
@@ -14,17 +15,12 @@ export default function FilterBar({ filterName, vehicles, onClear }) {
 
   return (
     <View style={styles.bar}>
-      <Pressable
-        role="button"
-        aria-label={`Clear filter: ${label}`}
-        onPress={onClear}
-        style={({ pressed }) => [styles.chip, pressed && styles.pressed]}
-      >
+      <PressableOpacity aria-label={`Clear filter: ${label}`} onPress={onClear} style={styles.chip}>
         <AppText variant="label" color="onAccentSurface" style={styles.label}>
           {label}
         </AppText>
         <Icon name="close" size={18} color="onAccentSurface" />
-      </Pressable>
+      </PressableOpacity>
       {filterName === 'readyToPublish' && <PublishAllButton vehicles={vehicles} />}
     </View>
   );
@@ -51,5 +47,4 @@ const createStyles = (colors) =>
       paddingHorizontal: spacing.md,
     },
     label: { flexShrink: 1 },
-    pressed: { opacity: 0.6 },
   });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import PressableOpacity from '../../components/PressableOpacity';
 import SearchablePicker from '../../components/SearchablePicker';
 import { sizes, spacing } from '../../constants/theme';
 import { formatCount } from '../../utils/numbers';
@@ -20,17 +21,16 @@ export default function SortBar({ list, sortName, onChange }) {
       <AppText variant="caption" color="textSecondary" aria-live="polite">
         {list.hasNextPage ? `More than ${countText}` : countText}
       </AppText>
-      <Pressable
-        role="button"
+      <PressableOpacity
         aria-label={`Sort: ${sortLabel}`}
         onPress={() => setIsPickerOpen(true)}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={styles.button}
       >
         <Icon name="swap-vertical" size={18} />
         <AppText variant="label" color="textSecondary">
           {sortLabel}
         </AppText>
-      </Pressable>
+      </PressableOpacity>
       <SearchablePicker
         visible={isPickerOpen}
         title="Sort by"
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
-  pressed: { opacity: 0.6 },
 });

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import { useHasDetailPane } from '../../hooks/useHasDetailPane';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import VehicleDetailLoader from '../vehicle/VehicleDetailLoader';
 import { useDetailPane } from './useDetailPane';
@@ -12,8 +12,8 @@ import VehicleListPane from './VehicleListPane';
 /** Params: `filter`, a key of `VEHICLE_FILTERS`; `vehicleId` and `tab`, a vehicle to open. */
 export default function VehicleListScreen({ navigation, route }) {
   const styles = useThemedStyles(createStyles);
-  const hasDetailPane = useHasDetailPane();
-  const { selection, changeSelection, isSplit, isListCovered } = useDetailPane();
+  const { hasDetailPane } = useBreakpoint();
+  const { selection, changeSelection, clearSelection, isSplit, isListCovered } = useDetailPane();
   const { filter: filterName, vehicleId: requestedId, tab: requestedTab } = route.params ?? {};
 
   const handleOpenVehicle = useCallback(
@@ -51,7 +51,7 @@ export default function VehicleListScreen({ navigation, route }) {
         <VehicleDetailLoader
           vehicleId={selection.vehicleId}
           initialTab={selection.tab}
-          headerProps={isSplit ? { hideNavigation: true } : { onBack: () => changeSelection(null) }}
+          headerProps={isSplit ? { hideNavigation: true } : { onBack: clearSelection }}
         />
       )}
       {isSplit && !selection && (
@@ -59,7 +59,7 @@ export default function VehicleListScreen({ navigation, route }) {
           <EmptyState
             icon="car-outline"
             title="Choose a vehicle"
-            message="Its photos, pricing, specs and payments open here."
+            message="Its photos, pricing and payments open here."
           />
         </Screen>
       )}

@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useConfirmDiscard } from '../../hooks/useUnsavedChanges';
 
 /**
@@ -23,16 +22,8 @@ export function useDetailPane() {
     [confirmDiscard, selection],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !isListCovered) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        changeSelection(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [changeSelection, isListCovered]),
-  );
+  const clearSelection = useCallback(() => changeSelection(null), [changeSelection]);
+  useHardwareBack(isListCovered ? clearSelection : null);
 
-  return { selection, changeSelection, isSplit, isListCovered };
+  return { selection, changeSelection, clearSelection, isSplit, isListCovered };
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import AppButton from '../../components/AppButton';
 import AppIconButton from '../../components/AppIconButton';
@@ -16,8 +16,8 @@ import VinEntrySheet from './VinEntrySheet';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['code39', 'datamatrix', 'qr', 'code128'] };
 
-// Fractions of the camera's maximum zoom, which differs between phones.
-const ZOOM_STEPS = [0, 0.15, 0.3];
+// Fractions of the camera's maximum zoom. Android scales them linearly, and iOS exponentially.
+const ZOOM_STEPS = Platform.select({ android: [0, 0.3, 0.5], default: [0, 0.15, 0.3] });
 
 export default function VinScannerScreen() {
   const { CameraView } = useDevice().camera;

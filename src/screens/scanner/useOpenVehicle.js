@@ -1,12 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
-import { useHasDetailPane } from '../../hooks/useHasDetailPane';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { returnToInventory } from '../../navigation/returnToInventory';
 
 /** Returns `openVehicle(vehicleId, tab)`, which closes the scanner's screens and shows the vehicle. */
 export function useOpenVehicle() {
   const navigation = useNavigation();
-  const hasDetailPane = useHasDetailPane();
+  const { hasDetailPane } = useBreakpoint();
 
   return function openVehicle(vehicleId, tab) {
     const params = { vehicleId, tab };
