@@ -83,5 +83,5 @@ test('a sold vehicle that returns in trade is restocked with a new stock date', 
   await expect(page.getByTestId('vehicle-status')).toBeVisible();
   await clickButton(page, 'Back');
 
-  await expect(page.getByTestId('vehicle-row')).toHaveText([/· 0 days.*Draft/]);
+  await expect(page.getByTestId('vehicle-row')).toHaveText([/· Today.*Draft/]);
 });

@@ -3,16 +3,14 @@ import { ThemeProvider } from 'react-native-paper';
 
 import { darkTheme } from '../constants/paperTheme';
 import { useDevice } from '../context/DeviceContext';
-import { useCameraAccess } from '../hooks/useCameraAccess';
 import EmptyState from './EmptyState';
 
 /**
- * Asks for the camera permission and renders `children` once it is granted. `purpose` completes the
+ * Renders `children` once `access`, from `useCameraAccess`, is granted. `purpose` completes the
  * sentence "Allow the camera to …".
  */
-export default function CameraPermissionGate({ purpose, children }) {
+export default function CameraPermissionGate({ access, purpose, children }) {
   const { linking } = useDevice();
-  const access = useCameraAccess();
 
   if (access === 'granted') return children;
   if (access === 'pending') return null;

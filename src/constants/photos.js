@@ -6,7 +6,7 @@ export const PHOTO_LIMIT_MESSAGE = `A vehicle holds ${MAX_PHOTO_COUNT} photos. D
 
 /** The suggested photos, in the order of one walk around the vehicle and then inside it. */
 export const SHOT_LIST = [
-  { label: 'Front three-quarter', hint: "Driver's corner, at headlight height" },
+  { label: 'Front three-quarter', hint: "Phone sideways, from the driver's corner" },
   { label: "Driver's side", hint: 'Both wheels in the frame' },
   { label: 'Rear', hint: 'Straight on, at taillight height' },
   { label: 'Rear three-quarter', hint: "From the passenger's corner" },

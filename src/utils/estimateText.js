@@ -10,6 +10,11 @@ export function formatLoanTerms({ termMonths, aprPct }) {
   return `${formatCount(termMonths, 'month')} at ${formatPercentage(aprPct)} APR`;
 }
 
+/** `estimate` is null while the form has an invalid input. */
+export function formatMonthlyPayment(estimate) {
+  return estimate ? formatMoney(estimate.monthly) : '—';
+}
+
 /** Returns the `{label, text}` lines that add up to the amount financed. */
 export function getBreakdownLines(estimate) {
   const lines = [
@@ -34,7 +39,7 @@ export function formatEstimateMessage(estimate, vehicle, location) {
     `VIN ${vehicle.vin}`,
     [location.name, location.phone].filter(Boolean).join(' · '),
     '',
-    `Estimated payment: ${formatMoney(estimate.monthly)}/mo`,
+    `Estimated payment: ${formatMonthlyPayment(estimate)}/mo`,
     formatLoanTerms(estimate),
     '',
     ...getBreakdownLines(estimate).map(({ label, text }) => `${label}: ${text}`),

@@ -20,3 +20,8 @@ export function isLastListablePhoto(photos, photoId) {
   const listablePhotos = getListablePhotos(photos);
   return listablePhotos.length === 1 && listablePhotos[0].id === photoId;
 }
+
+/** Counts the photos that are on their way to the server. A failed upload is not. */
+export function countUnsentPhotos(photos) {
+  return getListablePhotos(photos).filter((photo) => photo.uploadState !== 'done').length;
+}

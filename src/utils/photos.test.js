@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
 import { buildPhoto } from '../../test/builders';
-import { getMovedPhotoIds, getPrimaryPhotoId, isLastListablePhoto } from './photos';
+import {
+  countUnsentPhotos,
+  getMovedPhotoIds,
+  getPrimaryPhotoId,
+  isLastListablePhoto,
+} from './photos';
 
 const uploadedPhoto = buildPhoto({ id: 'uploaded' });
 const waitingPhoto = buildPhoto({ id: 'waiting', uploadState: 'pending' });
@@ -32,4 +37,10 @@ test('a failed upload does not replace the last listable photo', () => {
 
 test('a waiting upload replaces the last listable photo', () => {
   expect(isLastListablePhoto([uploadedPhoto, waitingPhoto], 'uploaded')).toBe(false);
+});
+
+test('countUnsentPhotos excludes uploaded and failed photos', () => {
+  const photos = ['done', 'uploading', 'pending', 'failed'].map((uploadState) => ({ uploadState }));
+
+  expect(countUnsentPhotos(photos)).toBe(2);
 });

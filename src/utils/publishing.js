@@ -35,14 +35,19 @@ export function isPublishable(vehicle) {
   return getMissingPublishFields(vehicle).length === 0;
 }
 
-/** Returns `{label, tab, missingFieldName}` items; `missingFieldName` is null when complete. */
-export function getPublishChecklist(vehicle) {
+/**
+ * Returns `{label, tab, state, missingFieldName}` items. `state` is done, missing, or waiting when
+ * all of the vehicle's photos are among the `unsentPhotoCount`.
+ */
+export function getPublishChecklist(vehicle, unsentPhotoCount) {
   const missingFieldNames = getMissingPublishFields(vehicle);
-  return CHECKLIST_ITEMS.map(({ label, fieldNames, tab }) => ({
-    label,
-    tab,
-    missingFieldName: fieldNames.find((name) => missingFieldNames.includes(name)) ?? null,
-  }));
+  return CHECKLIST_ITEMS.map(({ label, fieldNames, tab }) => {
+    const missingFieldName = fieldNames.find((name) => missingFieldNames.includes(name));
+    if (missingFieldName) return { label, tab, state: 'missing', missingFieldName };
+
+    const isWaiting = fieldNames.includes('photos') && vehicle.photoCount === unsentPhotoCount;
+    return { label, tab, state: isWaiting ? 'waiting' : 'done' };
+  });
 }
 
 /** Returns a phrase such as "the mileage, a list price and a photo". */
@@ -65,11 +70,14 @@ export function getRefusedPublishFields(error) {
   return Object.keys(REQUIREMENT_PHRASES).filter((fieldName) => fieldName in error.fields);
 }
 
+export function describeMissingFields(fieldNames) {
+  return `Add ${describeRequirements(fieldNames)} before publishing.`;
+}
+
 /** Returns the user's text for an `ApiError` from a status change. */
 export function describeStatusError(error) {
   const fieldNames = getRefusedPublishFields(error);
-  if (fieldNames.length === 0) return error.message;
-  return `Add ${describeRequirements(fieldNames)} before publishing.`;
+  return fieldNames.length === 0 ? error.message : describeMissingFields(fieldNames);
 }
 
 /** Returns the tab of Vehicle detail on which the requirement `fieldName` is met. */

@@ -25,7 +25,22 @@ describe('getMissingPublishFields', () => {
 test('getPublishChecklist names the tab and first missing field of an item', () => {
   const [item] = getPublishChecklist(buildVehicle({ make: null, model: null }));
 
-  expect(item).toEqual({ label: 'Year, make, model', tab: 'specs', missingFieldName: 'make' });
+  expect(item).toEqual({
+    label: 'Year, make, model',
+    tab: 'specs',
+    state: 'missing',
+    missingFieldName: 'make',
+  });
+});
+
+test.each([
+  [0, 0, 'missing'],
+  [2, 2, 'waiting'],
+  [2, 1, 'done'],
+])('the photo item for %i photos with %i unsent is %s', (photoCount, unsentCount, expected) => {
+  const items = getPublishChecklist(buildVehicle({ photoCount }), unsentCount);
+
+  expect(items.at(-1).state).toBe(expected);
 });
 
 describe('describeRequirements', () => {

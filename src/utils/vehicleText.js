@@ -4,10 +4,15 @@ import { formatCount, formatMileage } from './numbers';
 import { getEffectivePrice } from './pricing';
 import { hasValue } from './values';
 
-/** Returns "2019 Ford F-150 Lariat", or the VIN while the make and model are unknown. */
-export function formatVehicleTitle(vehicle) {
+/** Returns "2019 Ford F-150", or the VIN while the make and model are unknown. */
+export function formatVehicleName(vehicle) {
   if (!hasValue(vehicle.make) && !hasValue(vehicle.model)) return vehicle.vin;
-  return [vehicle.year, vehicle.make, vehicle.model, vehicle.trim].filter(hasValue).join(' ');
+  return [vehicle.year, vehicle.make, vehicle.model].filter(hasValue).join(' ');
+}
+
+/** Returns the name with its trim: "2019 Ford F-150 Lariat". */
+export function formatVehicleTitle(vehicle) {
+  return [formatVehicleName(vehicle), vehicle.trim].filter(hasValue).join(' ');
 }
 
 /** A queued draft has no stock number until the server assigns one. */
@@ -15,8 +20,17 @@ export function formatStockNumber(vehicle) {
   return vehicle.stockNumber ? `Stock ${vehicle.stockNumber}` : 'No stock number yet';
 }
 
+/** Returns "Lariat · Stock U1041", the line under `formatVehicleName`. */
+export function formatVehicleSubtitle(vehicle) {
+  return [vehicle.trim, formatStockNumber(vehicle)].filter(hasValue).join(' · ');
+}
+
 export function isInStock(vehicle) {
   return vehicle.status === 'draft' || vehicle.status === 'published';
+}
+
+function formatStockAge(dayCount) {
+  return dayCount === 0 ? 'Today' : formatCount(dayCount, 'day');
 }
 
 /** Returns "U1042 · 38,210 mi · 12 days". Only a vehicle that is in stock has an age. */
@@ -24,7 +38,7 @@ export function formatVehicleSummary(vehicle, localDate) {
   return [
     vehicle.stockNumber,
     hasValue(vehicle.mileage) && formatMileage(vehicle.mileage),
-    isInStock(vehicle) && formatCount(countDaysInStock(vehicle, localDate), 'day'),
+    isInStock(vehicle) && formatStockAge(countDaysInStock(vehicle, localDate)),
   ]
     .filter(Boolean)
     .join(' · ');

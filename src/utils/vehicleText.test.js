@@ -15,6 +15,7 @@ describe('formatVehicleSummary', () => {
   test.each([
     ['joins stock number, mileage and age', {}, 'U1001 · 38,210 mi · 12 days'],
     ['shows a mileage of 0', { mileage: 0 }, 'U1001 · 0 mi · 12 days'],
+    ['names the day of arrival', { stockDate: '2027-01-13' }, 'U1001 · 38,210 mi · Today'],
     ['omits missing values', { stockNumber: undefined, mileage: null }, '12 days'],
     ['omits the age of a sold vehicle', { status: 'sold' }, 'U1001 · 38,210 mi'],
   ])('%s', (_, fields, expected) => {

@@ -8,28 +8,32 @@ import SelectButton from './SelectButton';
 /** The field's value is a yyyy-MM-dd date, or '' when it is empty. */
 export default function DateField({ control, name, rules, label, hint, clearable = true }) {
   const { DatePicker } = useDevice();
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name, rules });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handleConfirm(date) {
     setIsPickerOpen(false);
-    field.onChange(date);
+    onChange(date);
   }
 
   return (
     <>
       <SelectButton
+        ref={ref}
         label={label}
-        text={field.value ? formatDate(field.value) : ''}
+        text={value ? formatDate(value) : ''}
         icon="calendar-outline"
         onPress={() => setIsPickerOpen(true)}
-        onClear={clearable ? () => field.onChange('') : undefined}
+        onClear={clearable ? () => onChange('') : undefined}
         errorMessage={fieldState.error?.message}
         hint={hint}
       />
       {isPickerOpen && (
         <DatePicker
-          value={field.value || null}
+          value={value || null}
           onConfirm={handleConfirm}
           onDismiss={() => setIsPickerOpen(false)}
         />

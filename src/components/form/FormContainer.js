@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { useCallback, useContext, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
@@ -7,15 +7,26 @@ import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import ActionBar from '../ActionBar';
 import ContentColumn from '../ContentColumn';
+import { FormScrollContext } from './FormScrollContext';
 
 /** The scrolling body of a form. It keeps the focused field and `actions` above the keyboard. */
 export default function FormContainer({ actions, maxWidth, centered = false, children }) {
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+
+  const scrollToView = useCallback((view) => {
+    view.measureLayout(contentRef.current, (_, y) => {
+      scrollViewRef.current.scrollTo({ y: Math.max(0, y - spacing.xxl) });
+    });
+  }, []);
+
   return (
     <View style={styles.container}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={actionBarHeight + spacing.xl}
         extraKeyboardSpace={-tabBarHeight}
         keyboardShouldPersistTaps="handled"
@@ -24,7 +35,9 @@ export default function FormContainer({ actions, maxWidth, centered = false, chi
           !actions && { paddingBottom: bottomInset },
         ]}
       >
-        <ContentColumn maxWidth={maxWidth}>{children}</ContentColumn>
+        <ContentColumn ref={contentRef} maxWidth={maxWidth}>
+          <FormScrollContext value={scrollToView}>{children}</FormScrollContext>
+        </ContentColumn>
       </KeyboardAwareScrollView>
       {actions ? (
         // The keyboard covers the tab bar and the home bar, so the action bar rises that much less.

@@ -14,16 +14,20 @@ export default function PickerField({
   options,
   ...pickerProps
 }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name, rules });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const selectedValues = pickerProps.multiple ? field.value : [field.value];
+  const selectedValues = pickerProps.multiple ? value : [value];
   const text = selectedValues
-    .map((value) => options.find((option) => option.value === value)?.label ?? value)
+    .map((selected) => options.find((option) => option.value === selected)?.label ?? selected)
     .join('\n');
 
   return (
     <>
       <SelectButton
+        ref={ref}
         label={label}
         text={text}
         icon="chevron-down"
@@ -35,8 +39,8 @@ export default function PickerField({
         visible={isPickerOpen}
         title={label}
         options={options}
-        value={field.value}
-        onChange={field.onChange}
+        value={value}
+        onChange={onChange}
         onDismiss={() => setIsPickerOpen(false)}
         {...pickerProps}
       />

@@ -1,3 +1,4 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
@@ -7,12 +8,27 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import PressableOpacity from '../PressableOpacity';
 import FieldMessage from './FieldMessage';
+import { FormScrollContext } from './FormScrollContext';
 
 /** Looks like a text input and opens a picker. `onClear` adds a clear button while `text` is set. */
-export default function SelectButton({ label, text, icon, onPress, onClear, errorMessage, hint }) {
+export default function SelectButton({
+  ref,
+  label,
+  text,
+  icon,
+  onPress,
+  onClear,
+  errorMessage,
+  hint,
+}) {
   const styles = useThemedStyles(createStyles);
+  const scrollToView = useContext(FormScrollContext);
+  const viewRef = useRef(null);
   const isClearable = Boolean(text && onClear);
   const labelColor = errorMessage ? 'danger' : 'textSecondary';
+
+  // react-hook-form focuses the first refused field, which scrolls only a text input into view.
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
 
   function handlePress() {
     Keyboard.dismiss();
@@ -20,7 +36,7 @@ export default function SelectButton({ label, text, icon, onPress, onClear, erro
   }
 
   return (
-    <View>
+    <View ref={viewRef}>
       <View style={[styles.outline, errorMessage && styles.errorOutline]}>
         <PressableOpacity
           aria-label={text ? `${label}, ${text}` : label}

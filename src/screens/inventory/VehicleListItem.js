@@ -9,11 +9,13 @@ import StatusBadge from '../../components/StatusBadge';
 import SyncStateBadge from '../../components/SyncStateBadge';
 import VehiclePrice from '../../components/VehiclePrice';
 import { STATUS_LABELS } from '../../constants/labels';
+import { PHOTO_ASPECT_RATIO } from '../../constants/photos';
 import { radii, spacing } from '../../constants/theme';
 import { SYNC_STATE_LABELS } from '../../constants/vehicleFields';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatCount } from '../../utils/numbers';
 import {
+  formatVehicleName,
   formatVehiclePrice,
   formatVehicleSummary,
   formatVehicleTitle,
@@ -21,10 +23,9 @@ import {
 
 function VehicleListItem({ vehicle, localDate, isSelected, onPress }) {
   const styles = useThemedStyles(createStyles);
-  const title = formatVehicleTitle(vehicle);
   const summary = formatVehicleSummary(vehicle, localDate);
   const labelParts = [
-    title,
+    formatVehicleTitle(vehicle),
     summary,
     formatVehiclePrice(vehicle, localDate),
     formatCount(vehicle.photoCount, 'photo'),
@@ -50,7 +51,7 @@ function VehicleListItem({ vehicle, localDate, isSelected, onPress }) {
       </RemoteImage>
       <View style={styles.details}>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
+          {formatVehicleName(vehicle)} <AppText color="textSecondary">{vehicle.trim}</AppText>
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {summary}
@@ -79,7 +80,12 @@ const createStyles = (colors) =>
       padding: spacing.sm,
     },
     selectedCard: { borderColor: colors.accent, borderWidth: 2, padding: spacing.sm - 1 },
-    thumbnail: { width: '31%', maxWidth: 120, aspectRatio: 4 / 3, borderRadius: radii.control },
+    thumbnail: {
+      width: '31%',
+      maxWidth: 120,
+      aspectRatio: PHOTO_ASPECT_RATIO,
+      borderRadius: radii.control,
+    },
     details: { flex: 1, gap: spacing.xs / 2 },
     footer: {
       flexDirection: 'row',

@@ -7,7 +7,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
 import { STATUS_LABELS } from '../../constants/labels';
-import { fixedColors, radii, spacing } from '../../constants/theme';
+import { fixedColors, radii, spacing, typography } from '../../constants/theme';
 import { MAX_SHORT_TEXT_LENGTH } from '../../constants/vehicleFields';
 import { useLocalDate } from '../../hooks/useLocalDate';
 import FilterBar from './FilterBar';
@@ -20,6 +20,8 @@ const STATUS_OPTIONS = [
   { value: 'all', label: 'All' },
   ...Object.entries(STATUS_LABELS).map(([value, label]) => ({ value, label })),
 ];
+
+const SCAN_BUTTON_THEME = { fonts: { labelLarge: typography.bodyStrong } };
 
 export default function VehicleListPane({
   filterName,
@@ -78,6 +80,7 @@ export default function VehicleListPane({
         icon="barcode-scan"
         label="Scan VIN"
         color={fixedColors.onBrand}
+        theme={SCAN_BUTTON_THEME}
         onPress={onScan}
         style={styles.scanButton}
       />

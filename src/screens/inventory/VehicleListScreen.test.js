@@ -58,6 +58,12 @@ test('does not show dealer cost to an admin', async () => {
   expect(screen.getByTestId('vehicle-row')).not.toHaveTextContent(/21,500/);
 });
 
+test('shows the list price beside an active special', async () => {
+  await renderList({ vehicles: [buildVehicle({ listPrice: 25000, specialPrice: 24000 })] });
+
+  expect(screen.getByTestId('vehicle-row')).toHaveTextContent(/\$24,000\$25,000/);
+});
+
 test('searches stock with no connection', async () => {
   const { session } = await renderList();
   await disconnectSession(session);

@@ -9,6 +9,7 @@ import MediaScreen from '../../components/MediaScreen';
 import Notice from '../../components/Notice';
 import { MAX_PHOTO_COUNT, PHOTO_LIMIT_MESSAGE } from '../../constants/photos';
 import { useDevice } from '../../context/DeviceContext';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { usePhotoIntake } from '../../hooks/usePhotoIntake';
 import { usePhotos } from '../../hooks/usePhotos';
@@ -24,6 +25,7 @@ export default function PhotoCameraScreen({ route }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { haptics } = useDevice();
+  const cameraAccess = useCameraAccess();
   const { vehicle } = useVehicle(vehicleId);
   const { photos } = usePhotos(vehicleId);
   const { photoCount, remainingCount, addPhoto } = usePhotoIntake(vehicleId);
@@ -44,23 +46,28 @@ export default function PhotoCameraScreen({ route }) {
       title={`${photoCount} of ${MAX_PHOTO_COUNT} photos`}
       subtitle={vehicle && formatVehicleTitle(vehicle)}
       actions={
-        <>
-          <AppIconButton
-            icon={isShotListVisible ? 'clipboard-list' : 'clipboard-list-outline'}
-            label={isShotListVisible ? 'Hide shot list' : 'Show shot list'}
-            color="onMedia"
-            onPress={() => setIsShotListVisible(!isShotListVisible)}
-          />
-          <AppIconButton
-            icon={isFlashOn ? 'flash' : 'flash-off'}
-            label={isFlashOn ? 'Turn flash off' : 'Turn flash on'}
-            color="onMedia"
-            onPress={() => setIsFlashOn(!isFlashOn)}
-          />
-        </>
+        cameraAccess === 'granted' && (
+          <>
+            <AppIconButton
+              icon={isShotListVisible ? 'clipboard-list' : 'clipboard-list-outline'}
+              label={isShotListVisible ? 'Hide shot list' : 'Show shot list'}
+              color="onMedia"
+              onPress={() => setIsShotListVisible(!isShotListVisible)}
+            />
+            <AppIconButton
+              icon={isFlashOn ? 'flash' : 'flash-off'}
+              label={isFlashOn ? 'Turn flash off' : 'Turn flash on'}
+              color="onMedia"
+              onPress={() => setIsFlashOn(!isFlashOn)}
+            />
+          </>
+        )
       }
     >
-      <CameraPermissionGate purpose="take photos, or close this and choose Library">
+      <CameraPermissionGate
+        access={cameraAccess}
+        purpose="take photos, or close this and choose Library"
+      >
         <View
           style={[
             styles.body,

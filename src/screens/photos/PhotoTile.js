@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import AppText from '../../components/AppText';
+import MediaBadge from '../../components/MediaBadge';
 import RemoteImage from '../../components/RemoteImage';
 import { PHOTO_ASPECT_RATIO } from '../../constants/photos';
-import { fixedColors, radii, spacing } from '../../constants/theme';
+import { radii } from '../../constants/theme';
 import UploadOverlay from './UploadOverlay';
 
 const UPLOAD_STATE_LABELS = { pending: 'waiting', uploading: 'uploading', failed: 'failed' };
@@ -34,13 +34,7 @@ function PhotoTile({ photo, index, isPrimary, onPress }) {
     >
       <RemoteImage url={photo.thumbnailUrl} style={styles.image}>
         {photo.uploadState !== 'done' && <UploadOverlay photo={photo} />}
-        {isPrimary && (
-          <View style={styles.primaryBadge}>
-            <AppText variant="smallStrong" color="onBrand" maxFontSizeMultiplier={1.3}>
-              Primary
-            </AppText>
-          </View>
-        )}
+        {isPrimary && <MediaBadge label="Primary" fill="brand" />}
       </RemoteImage>
     </Sortable.Touchable>
   );
@@ -51,13 +45,4 @@ export default memo(PhotoTile);
 const styles = StyleSheet.create({
   pressed: { opacity: 0.8 },
   image: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.control },
-  primaryBadge: {
-    position: 'absolute',
-    left: spacing.xs,
-    bottom: spacing.xs,
-    backgroundColor: fixedColors.brand,
-    borderRadius: spacing.xs,
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-  },
 });

@@ -2,24 +2,28 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import MediaBadge from '../../components/MediaBadge';
 import { fixedColors } from '../../constants/theme';
 import UploadProgressRing from './UploadProgressRing';
 
-/** Covers the thumbnail of a photo that is waiting, uploading or failed. */
+/** Marks a photo that is waiting, uploading or failed. One may wait all day, so it is not dimmed. */
 export default function UploadOverlay({ photo }) {
-  const hasFailed = photo.uploadState === 'failed';
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, hasFailed && styles.failedOverlay]}>
-      {photo.uploadState === 'uploading' ? (
+  if (photo.uploadState === 'pending') {
+    return <MediaBadge corner="topLeft" icon="clock-outline" label="Waiting" />;
+  }
+  if (photo.uploadState === 'uploading') {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <UploadProgressRing photoId={photo.id} />
-      ) : (
-        <>
-          <Icon name={hasFailed ? 'refresh' : 'clock-outline'} size={22} color="onMedia" />
-          <AppText variant="smallStrong" color="onMedia" maxFontSizeMultiplier={1.2}>
-            {hasFailed ? 'Failed · Retry' : 'Waiting'}
-          </AppText>
-        </>
-      )}
+      </View>
+    );
+  }
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay, styles.failedOverlay]}>
+      <Icon name="refresh" size={22} color="onMedia" />
+      <AppText variant="smallStrong" color="onMedia" maxFontSizeMultiplier={1.2}>
+        Failed · Retry
+      </AppText>
     </View>
   );
 }

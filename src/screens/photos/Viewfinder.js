@@ -6,16 +6,25 @@ import { PHOTO_ASPECT_RATIO } from '../../constants/photos';
 import { sizes, spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 
-/** Shows the preview uncropped, at the photo's own aspect ratio, with `children` at the bottom. */
+const MIN_LANDSCAPE_OVERLAY_WIDTH = 260;
+
+/**
+ * Shows the preview uncropped, at the photo's own aspect ratio. `children` lie over its bottom edge,
+ * or in landscape beside it.
+ */
 export default function Viewfinder({ cameraRef, isLandscape, isFlashOn, onReady, children }) {
   const { CameraView } = useDevice().camera;
   const [bounds, setBounds] = useState({ width: 0, height: 0 });
   const [hasMountError, setHasMountError] = useState(false);
   const aspectRatio = isLandscape ? PHOTO_ASPECT_RATIO : 1 / PHOTO_ASPECT_RATIO;
   const width = Math.min(bounds.width, bounds.height * aspectRatio);
+  const overlayWidth = Math.max(MIN_LANDSCAPE_OVERLAY_WIDTH, bounds.width - width);
 
   return (
-    <View style={styles.container} onLayout={(event) => setBounds(event.nativeEvent.layout)}>
+    <View
+      style={[styles.container, isLandscape && styles.landscapeContainer]}
+      onLayout={(event) => setBounds(event.nativeEvent.layout)}
+    >
       <CameraView
         ref={cameraRef}
         flash={isFlashOn ? 'on' : 'off'}
@@ -24,7 +33,7 @@ export default function Viewfinder({ cameraRef, isLandscape, isFlashOn, onReady,
         onMountError={() => setHasMountError(true)}
         style={{ width, height: width / aspectRatio }}
       />
-      <View style={styles.overlay}>
+      <View style={[styles.overlay, isLandscape && { left: 0, width: overlayWidth }]}>
         {hasMountError ? (
           <Notice
             tone="danger"
@@ -40,6 +49,7 @@ export default function Viewfinder({ cameraRef, isLandscape, isFlashOn, onReady,
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  landscapeContainer: { alignItems: 'flex-end' },
   overlay: {
     position: 'absolute',
     bottom: 0,

@@ -8,10 +8,11 @@ import BottomSheet from '../../components/BottomSheet';
 import Notice from '../../components/Notice';
 import RemoteImage from '../../components/RemoteImage';
 import StatusBadge from '../../components/StatusBadge';
+import { PHOTO_ASPECT_RATIO } from '../../constants/photos';
 import { radii, spacing } from '../../constants/theme';
 import { useToast } from '../../hooks/useToast';
 import { useVehicleActions } from '../../hooks/useVehicleActions';
-import { formatStockNumber, formatVehicleTitle, isInStock } from '../../utils/vehicleText';
+import { formatVehicleName, formatVehicleSubtitle, isInStock } from '../../utils/vehicleText';
 import { useOpenVehicle } from './useOpenVehicle';
 
 /** Offers to open the vehicle that has the scanned VIN, or to restock one that had left the lot. */
@@ -51,9 +52,9 @@ export default function ExistingVehicleSheet({ vehicle, onDismiss }) {
       <View style={styles.vehicle}>
         <RemoteImage url={vehicle.thumbnailUrl} style={styles.thumbnail} />
         <View style={styles.details}>
-          <AppText variant="bodyStrong">{formatVehicleTitle(vehicle)}</AppText>
+          <AppText variant="bodyStrong">{formatVehicleName(vehicle)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatStockNumber(vehicle)}
+            {formatVehicleSubtitle(vehicle)}
           </AppText>
           <StatusBadge status={vehicle.status} />
         </View>
@@ -79,6 +80,6 @@ export default function ExistingVehicleSheet({ vehicle, onDismiss }) {
 
 const styles = StyleSheet.create({
   vehicle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: 104, aspectRatio: 4 / 3, borderRadius: radii.control },
+  thumbnail: { width: 104, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.control },
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

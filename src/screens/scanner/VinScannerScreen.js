@@ -8,6 +8,7 @@ import CameraPermissionGate from '../../components/CameraPermissionGate';
 import MediaScreen from '../../components/MediaScreen';
 import { fixedColors, spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { createVinReader } from '../../utils/barcode';
 import ExistingVehicleSheet from './ExistingVehicleSheet';
 import ScanFrame from './ScanFrame';
@@ -21,6 +22,7 @@ const ZOOM_STEPS = Platform.select({ android: [0, 0.3, 0.5], default: [0, 0.15, 
 
 export default function VinScannerScreen() {
   const { CameraView } = useDevice().camera;
+  const cameraAccess = useCameraAccess();
   const isFocused = useIsFocused();
   const { submittedVin, existingVehicle, submitVin, resetLookup } = useVinLookup();
   const [readVin] = useState(createVinReader);
@@ -28,6 +30,7 @@ export default function VinScannerScreen() {
   const [zoomIndex, setZoomIndex] = useState(0);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const [hasCameraError, setHasCameraError] = useState(false);
+  const hasCamera = cameraAccess === 'granted' && !hasCameraError;
   const nextZoomIndex = (zoomIndex + 1) % ZOOM_STEPS.length;
 
   function handleBarcodeScanned({ data }) {
@@ -44,16 +47,21 @@ export default function VinScannerScreen() {
     <MediaScreen
       title="Scan VIN"
       actions={
-        <AppIconButton
-          icon="flashlight"
-          label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
-          color={isTorchOn ? 'media' : 'onMedia'}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-          style={isTorchOn && styles.activeTorch}
-        />
+        hasCamera && (
+          <AppIconButton
+            icon="flashlight"
+            label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
+            color={isTorchOn ? 'media' : 'onMedia'}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+            style={isTorchOn && styles.activeTorch}
+          />
+        )
       }
       background={
-        <CameraPermissionGate purpose="scan barcodes, or type the VIN instead">
+        <CameraPermissionGate
+          access={cameraAccess}
+          purpose="scan barcodes, or type the VIN instead"
+        >
           {isFocused && (
             <CameraView
               facing="back"
@@ -70,12 +78,14 @@ export default function VinScannerScreen() {
       }
       footer={
         <View style={styles.actions}>
-          <AppButton
-            variant="mediaSecondary"
-            icon={nextZoomIndex === 0 ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-            label="Zoom"
-            onPress={() => setZoomIndex(nextZoomIndex)}
-          />
+          {hasCamera && (
+            <AppButton
+              variant="mediaSecondary"
+              icon={nextZoomIndex === 0 ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+              label="Zoom"
+              onPress={() => setZoomIndex(nextZoomIndex)}
+            />
+          )}
           <AppButton
             grow
             variant="mediaPrimary"

@@ -48,6 +48,6 @@ export default function OverviewTab({ vehicle, onOpenTab }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  photo: { flexGrow: 3, flexBasis: 240 },
-  sideCard: { flexGrow: 1, flexBasis: 230 },
+  photo: { flexGrow: 3, flexBasis: 260 },
+  sideCard: { flexGrow: 1, flexBasis: 200 },
 });

@@ -1,34 +1,46 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
-import { formatLoanTerms } from '../../utils/estimateText';
+import { spacing } from '../../constants/theme';
+import { formatLoanTerms, formatMonthlyPayment } from '../../utils/estimateText';
 import { formatMoney } from '../../utils/money';
 
-function describeEstimate(estimate, needsPrice) {
+function getCaptions(estimate, needsPrice) {
   if (estimate) {
-    return `${formatLoanTerms(estimate)} · ${formatMoney(estimate.amountFinanced)} financed`;
+    return [formatLoanTerms(estimate), `${formatMoney(estimate.amountFinanced)} financed`];
   }
-  return needsPrice ? 'Set a list price, or enter a negotiated price.' : 'Check the marked fields.';
+  return [
+    needsPrice ? 'Set a list price, or enter a negotiated price.' : 'Check the marked fields.',
+  ];
 }
 
 /** `estimate` is null while an input is invalid, so that a stale payment is never on the screen. */
 export default function PaymentSummary({ estimate, needsPrice }) {
   return (
-    <View testID="payment-summary" accessible aria-live="polite" style={styles.summary}>
-      <AppText variant="caption" color="textSecondary">
+    <View testID="payment-summary" accessible aria-live="polite">
+      <AppText variant="caption" color="textSecondary" align="center">
         Estimated payment
       </AppText>
-      <AppText variant="display" maxFontSizeMultiplier={1.4}>
-        {estimate ? formatMoney(estimate.monthly) : '—'}
+      <AppText variant="display" align="center" maxFontSizeMultiplier={1.4}>
+        {formatMonthlyPayment(estimate)}
         <AppText variant="bodyStrong"> /mo</AppText>
       </AppText>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {describeEstimate(estimate, needsPrice)}
-      </AppText>
+      <View style={styles.captions}>
+        {getCaptions(estimate, needsPrice).map((caption) => (
+          <AppText key={caption} variant="caption" color="textSecondary" align="center">
+            {caption}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center' },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
 });

@@ -1,33 +1,29 @@
 import { FormProvider, useWatch } from 'react-hook-form';
 
-import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FieldRow from '../../components/form/FieldRow';
 import FormContainer from '../../components/form/FormContainer';
 import NumberField from '../../components/form/NumberField';
-import { useDevice } from '../../context/DeviceContext';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { useLocalDate } from '../../hooks/useLocalDate';
-import { useToast } from '../../hooks/useToast';
-import { formatEstimateMessage, getEstimateDisclaimers } from '../../utils/estimateText';
+import { getEstimateDisclaimers } from '../../utils/estimateText';
 import { estimatePayment } from '../../utils/payment';
 import { parsePaymentForm, PAYMENT_INPUTS } from '../../utils/paymentForm';
 import { getEffectivePrice } from '../../utils/pricing';
+import EstimateActions from './EstimateActions';
 import PaymentBreakdown from './PaymentBreakdown';
 import PaymentSummary from './PaymentSummary';
 import TermSelector from './TermSelector';
 
 const INPUT_ROWS = [
-  ['downPayment', 'tradeValue'],
+  ['downPayment', 'price'],
+  ['tradeValue', 'tradePayoff'],
   ['aprPct', 'taxRatePct'],
-  ['price', 'tradePayoff'],
 ];
 
 /** Customers look at this tab, so it shows no dealer cost. Nothing typed here is saved. */
 export default function PaymentsTab({ vehicle, form }) {
-  const { sharing } = useDevice();
-  const toast = useToast();
   const { location } = useCurrentLocation();
   const { financeSettings } = location;
   const effectivePrice = getEffectivePrice(vehicle, useLocalDate());
@@ -38,26 +34,9 @@ export default function PaymentsTab({ vehicle, form }) {
   });
   const estimate = deal && estimatePayment(deal, financeSettings);
 
-  function handleShare() {
-    sharing
-      .shareText(formatEstimateMessage(estimate, vehicle, location))
-      .catch(() => toast.showError("The estimate wasn't shared. Try again."));
-  }
-
   return (
     <FormProvider {...form}>
-      <FormContainer
-        actions={
-          <AppButton
-            grow
-            variant="outlined"
-            icon="share-variant"
-            label="Share estimate"
-            disabled={!estimate}
-            onPress={handleShare}
-          />
-        }
-      >
+      <FormContainer actions={<EstimateActions estimate={estimate} vehicle={vehicle} />}>
         <Card>
           <PaymentSummary
             estimate={estimate}

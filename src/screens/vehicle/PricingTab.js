@@ -15,6 +15,8 @@ import PriceCard from './PriceCard';
 // A special's rules span these fields, so a change to one validates all of them again.
 const SPECIAL_RULES = { deps: ['listPrice', 'specialPrice', 'specialEnd', 'disclaimerIds'] };
 
+const MIN_DATE_FIELD_WIDTH = 180;
+
 export default function PricingTab({ editForm }) {
   const { location, role } = useCurrentLocation();
   const pricing = parsePricingPreview(useWatch({ control: editForm.form.control }));
@@ -37,9 +39,9 @@ export default function PricingTab({ editForm }) {
 
       <Card title="Special and disclaimers">
         <VehicleField name="specialPrice" rules={SPECIAL_RULES} />
-        <FieldRow>
-          <VehicleField name="specialStart" label="Starts" rules={SPECIAL_RULES} />
-          <VehicleField name="specialEnd" label="Ends" rules={SPECIAL_RULES} />
+        <FieldRow minFieldWidth={MIN_DATE_FIELD_WIDTH}>
+          <VehicleField name="specialStart" rules={SPECIAL_RULES} />
+          <VehicleField name="specialEnd" rules={SPECIAL_RULES} />
         </FieldRow>
         <PickerField
           multiple

@@ -1,11 +1,13 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import PhotoCountBadge from '../../components/PhotoCountBadge';
+import PressableOpacity from '../../components/PressableOpacity';
 import RemoteImage from '../../components/RemoteImage';
+import { PHOTO_ASPECT_RATIO } from '../../constants/photos';
 import { radii, spacing } from '../../constants/theme';
-import { usePhotos } from '../../hooks/usePhotos';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePhotos } from '../../hooks/usePhotos';
 import { formatCount } from '../../utils/numbers';
 
 export default function PrimaryPhoto({ vehicle, onPress, style }) {
@@ -16,11 +18,10 @@ export default function PrimaryPhoto({ vehicle, onPress, style }) {
   const url = (isOnline && photos[0]?.url) || vehicle.thumbnailUrl;
 
   return (
-    <Pressable
-      role="button"
+    <PressableOpacity
       aria-label={hasPhotos ? `View ${formatCount(vehicle.photoCount, 'photo')}` : 'Add photos'}
       onPress={onPress}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={style}
     >
       <RemoteImage
         url={url}
@@ -34,13 +35,12 @@ export default function PrimaryPhoto({ vehicle, onPress, style }) {
           </AppText>
         )}
       </RemoteImage>
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, width: '100%', borderRadius: radii.card },
-  photo: { minHeight: 240 },
-  placeholder: { minHeight: 120, gap: spacing.xs },
-  pressed: { opacity: 0.8 },
+  frame: { width: '100%', borderRadius: radii.card },
+  photo: { aspectRatio: PHOTO_ASPECT_RATIO },
+  placeholder: { flexGrow: 1, minHeight: 120, gap: spacing.xs },
 });

@@ -1,10 +1,11 @@
 import { useController } from 'react-hook-form';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
+import PressableOpacity from '../../components/PressableOpacity';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { formatMoney } from '../../utils/money';
+import { formatMonthlyPayment } from '../../utils/estimateText';
 import { estimatePayment } from '../../utils/payment';
 
 /** Selects the form's `termMonths`, and shows the payment of `deal` for each allowed term. */
@@ -13,28 +14,20 @@ export default function TermSelector({ deal, financeSettings }) {
   const { field } = useController({ name: 'termMonths' });
   const selectedTerm = deal?.termMonths ?? field.value;
 
-  function formatPayment(termMonths) {
-    if (!deal) return '—';
-    return formatMoney(estimatePayment({ ...deal, termMonths }, financeSettings).monthly);
-  }
-
   return (
     <View role="radiogroup" aria-label="Term" style={styles.terms}>
       {financeSettings.allowedTermsMonths.map((termMonths) => {
         const isSelected = termMonths === selectedTerm;
-        const paymentText = formatPayment(termMonths);
+        const estimate = deal && estimatePayment({ ...deal, termMonths }, financeSettings);
+        const paymentText = formatMonthlyPayment(estimate);
         return (
-          <Pressable
+          <PressableOpacity
             key={termMonths}
             role="radio"
             aria-checked={isSelected}
             aria-label={`${termMonths} months, ${paymentText}`}
             onPress={() => field.onChange(termMonths)}
-            style={({ pressed }) => [
-              styles.term,
-              isSelected && styles.selectedTerm,
-              pressed && styles.pressed,
-            ]}
+            style={[styles.term, isSelected && styles.selectedTerm]}
           >
             <AppText variant="label" color={isSelected ? 'onAccentSurface' : 'text'}>
               {termMonths} mo
@@ -42,7 +35,7 @@ export default function TermSelector({ deal, financeSettings }) {
             <AppText variant="small" color={isSelected ? 'onAccentSurface' : 'textSecondary'}>
               {paymentText}
             </AppText>
-          </Pressable>
+          </PressableOpacity>
         );
       })}
     </View>
@@ -63,5 +56,4 @@ const createStyles = (colors) =>
       padding: spacing.xs,
     },
     selectedTerm: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
-    pressed: { opacity: 0.6 },
   });

@@ -3,7 +3,8 @@ import { Keyboard } from 'react-native';
 
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
-import { formatStockNumber, formatVehicleTitle } from '../../utils/vehicleText';
+import { useIsCompactForKeyboard } from '../../hooks/useIsCompactForKeyboard';
+import { formatVehicleName, formatVehicleSubtitle } from '../../utils/vehicleText';
 import PhotosTab from '../photos/PhotosTab';
 import SyncProblemBanner from '../sync/SyncProblemBanner';
 import DetailTabs from './DetailTabs';
@@ -19,7 +20,13 @@ import VehicleMenu from './VehicleMenu';
 export default function VehicleDetail({ vehicle, initialTab = 'overview', headerProps }) {
   const [{ tab, focusedFieldName }, setTabState] = useState({ tab: initialTab });
   const { editForms, paymentForm, dirtyTabs } = useDetailForms(vehicle);
-  const { isChanging, runAction } = useStatusChange(vehicle, { saveEdits, onOpenTab: openTab });
+  const hasUnsavedEdits = dirtyTabs.length > 0;
+  const { isChanging, runAction } = useStatusChange(vehicle, {
+    hasUnsavedEdits,
+    saveEdits,
+    onOpenTab: openTab,
+  });
+  const isCompact = useIsCompactForKeyboard();
   const setFocus = editForms[tab]?.form.setFocus;
 
   useEffect(() => {
@@ -44,18 +51,22 @@ export default function VehicleDetail({ vehicle, initialTab = 'overview', header
 
   return (
     <Screen
-      title={formatVehicleTitle(vehicle)}
-      subtitle={formatStockNumber(vehicle)}
+      title={formatVehicleName(vehicle)}
+      subtitle={formatVehicleSubtitle(vehicle)}
       actions={<VehicleMenu vehicle={vehicle} onAction={runAction} />}
       {...headerProps}
     >
-      <OfflineBanner />
-      <StatusRow
-        vehicle={vehicle}
-        hasUnsavedEdits={dirtyTabs.length > 0}
-        isChanging={isChanging}
-        onAction={runAction}
-      />
+      {!isCompact && (
+        <>
+          <OfflineBanner />
+          <StatusRow
+            vehicle={vehicle}
+            hasUnsavedEdits={hasUnsavedEdits}
+            isChanging={isChanging}
+            onAction={runAction}
+          />
+        </>
+      )}
       <DetailTabs activeTab={tab} dirtyTabs={dirtyTabs} onChange={openTab} />
       <SyncProblemBanner vehicle={vehicle} />
 

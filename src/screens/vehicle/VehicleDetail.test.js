@@ -83,7 +83,31 @@ describe('unsaved edits', () => {
 });
 
 describe('Publish', () => {
-  test('lists every missing requirement', async () => {
+  test('reports a missing field without waiting for the server', async () => {
+    const { session } = await renderVehicleDetail({ fields: { mileage: null } });
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Add the mileage before publishing.')).toBeOnTheScreen();
+    expect(session.api.getRequests('POST /vehicles/vehicle-1/publish')).toEqual([]);
+  });
+
+  test('counts the photos that must upload first', async () => {
+    const { session } = await renderVehicleDetail({ tab: 'photos', fields: { photoCount: 0 } });
+    session.api.on('POST /vehicles/:id/photos', () => new Promise(() => {}));
+    session.device.photoLibrary.pickPhotos.mockReturnValueOnce([
+      { uri: 'file:///a.jpg' },
+      { uri: 'file:///b.jpg' },
+    ]);
+    await pressButton('Library');
+    await screen.findByRole('button', { name: /^Photo 2/ });
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('2 photos left')).toBeOnTheScreen();
+  });
+
+  test('lists every requirement that the server names', async () => {
     const { session } = await renderVehicleDetail();
     const fields = { listPrice: 'required', mileage: 'required', photos: 'required' };
     session.api.on('POST /vehicles/:id/publish', () =>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import AppIconButton from '../../components/AppIconButton';
@@ -11,6 +12,7 @@ import { STATUS_ACTIONS } from './statusActions';
 
 /** The header's overflow button. Its menu is a sheet, which a thumb can reach. */
 export default function VehicleMenu({ vehicle, onAction }) {
+  const navigation = useNavigation();
   const { clipboard } = useDevice();
   const toast = useToast();
   const [isOpen, setIsOpen] = useState(false);
@@ -27,6 +29,11 @@ export default function VehicleMenu({ vehicle, onAction }) {
       onSelect: () => onAction(action),
     })),
     { label: 'Copy VIN', icon: 'content-copy', onSelect: copyVin },
+    {
+      label: 'View activity',
+      icon: 'history',
+      onSelect: () => navigation.navigate('VehicleActivity', { vehicleId: vehicle.id }),
+    },
   ];
 
   function handleSelect(item) {
