@@ -25,6 +25,7 @@ const USERS = {
   },
 };
 
+/** `intakeUser` is the key in `USERS` of the member who adds the location's vehicles. */
 const LOCATIONS = [
   {
     details: {
@@ -39,6 +40,7 @@ const LOCATIONS = [
       longitude: -97.67,
       storeCode: 'NORTHGATE',
     },
+    intakeUser: 'specialist',
     firstStockNumber: 1017,
     vehicles: NORTHGATE_VEHICLES,
   },
@@ -55,6 +57,7 @@ const LOCATIONS = [
       longitude: -98.49,
       storeCode: 'RIVERSIDE',
     },
+    intakeUser: 'manager',
     firstStockNumber: 5201,
     vehicles: RIVERSIDE_VEHICLES,
   },

@@ -1,37 +1,38 @@
-// The VINs have real model codes and check digits, with invented serial numbers.
+// The VINs have real model codes and check digits, with invented serial numbers. A `discount`
+// with `specialDaysLeft` is a special, and one without is a lower list price.
 // prettier-ignore
 const COLUMNS = [
   'vin', 'year', 'make', 'model', 'trim', 'body', 'drivetrain', 'extColor', 'condition', 'mileage',
-  'listPrice', 'daysInStock', 'status', 'photoCount', 'specialDiscount', 'specialDaysLeft',
+  'listPrice', 'daysInStock', 'status', 'photoCount', 'discount', 'specialDaysLeft',
 ];
 
 // prettier-ignore
 const NORTHGATE_ROWS = [
   ['5FNRL6H78LB107919', 2020, 'Honda', 'Odyssey', 'EX-L', 'Minivan', 'FWD', 'Gray', 'used', 58420, 28900, 96, 'sold', 3],
-  ['1N4BL4CV8KC115838', 2019, 'Nissan', 'Altima', 'SR', 'Sedan', 'FWD', 'Black', 'used', 112760, 12400, 91, 'archived', 1],
-  ['5UXTY5C03M9123757', 2021, 'BMW', 'X3', 'xDrive30i', 'SUV', 'AWD', 'Black', 'used', 41877, 30980, 84, 'published', 5],
-  ['1C4RJFBG4KC131676', 2019, 'Jeep', 'Grand Cherokee', 'Limited', 'SUV', '4WD', 'Silver', 'used', 72315, 21750, 76, 'published', 4],
+  ['1N4BL4CV8KC115838', 2019, 'Nissan', 'Altima', 'SR', 'Sedan', 'FWD', 'Black', 'used', 112760, 12400, 95, 'archived', 1],
+  ['5UXTY5C03M9123757', 2021, 'BMW', 'X3', 'xDrive30i', 'SUV', 'AWD', 'Black', 'used', 41877, 30980, 93, 'published', 5, 1080],
+  ['1C4RJFBG4KC131676', 2019, 'Jeep', 'Grand Cherokee', 'Limited', 'SUV', '4WD', 'Silver', 'used', 72315, 21750, 76, 'published', 4, 850],
   ['1FA6P8CF2L5139595', 2020, 'Ford', 'Mustang', 'GT Premium', 'Coupe', 'RWD', 'Yellow', 'used', 24630, 36500, 68, 'published', 7, 1500, 3],
   ['1GCUYDED9MZ147514', 2021, 'Chevrolet', 'Silverado 1500', 'LT', 'Crew cab pickup', '4WD', 'Red', 'used', 49105, 34900, 63, 'published', 5],
   ['4T1G11AK7NU155433', 2022, 'Toyota', 'Camry', 'SE', 'Sedan', 'FWD', 'Navy', 'certified', 31240, 25400, 55, 'sold', 3],
-  ['5XYP5DHC0NG163352', 2022, 'Kia', 'Telluride', 'SX', 'SUV', 'AWD', 'Green', 'certified', 29115, 38250, 47, 'published', 7, 1250, 20],
+  ['3VW6T7AU8MM120866', 2021, 'Volkswagen', 'Golf GTI', 'SE', 'Hatchback', 'FWD', 'White', 'used', 33458, 24850, 47, 'published', 4, 900, 5],
   ['WBA5R1C01LF171271', 2020, 'BMW', '330i', 'Sport Line', 'Sedan', 'RWD', 'White', 'used', 36902, 27300, 44, 'published', 4],
   ['3TMCZ5AN6MM179190', 2021, 'Toyota', 'Tacoma', 'TRD Off-Road', 'Crew cab pickup', '4WD', 'Bronze', 'used', 44518, 35800, 39, 'published', 5],
   ['JM3KFBCM0N0187109', 2022, 'Mazda', 'CX-5', 'Preferred', 'SUV', 'AWD', 'Red', 'certified', 26744, 25990, 35, 'published', 4],
-  ['2HGFE2F53TH105028', 2026, 'Honda', 'Civic', 'Sport', 'Sedan', 'FWD', 'Red', 'new', 12, 27845, 31, 'published', 7],
   ['5TDYRKEC1NS112947', 2022, 'Toyota', 'Sienna', 'XLE', 'Minivan', 'FWD', 'Silver', 'used', 47390, 39400, 28, 'published', 4],
-  ['3VW6T7AU8MM120866', 2021, 'Volkswagen', 'Golf GTI', 'SE', 'Hatchback', 'FWD', 'White', 'used', 33458, 24850, 25, 'published', 4, 900, 5],
-  ['1FMSK8DH8NG128785', 2022, 'Ford', 'Explorer', 'XLT', 'SUV', '4WD', 'Navy', 'used', 40266, 29700, 22, 'published', 4],
-  ['7FARS4H76TE136704', 2026, 'Honda', 'CR-V', 'EX-L', 'SUV', 'AWD', 'Gray', 'new', 8, 37450, 19, 'published', 4],
-  ['5YJ3E1EA6PF144623', 2023, 'Tesla', 'Model 3', 'Standard', 'Sedan', 'RWD', 'Blue', 'used', 21083, 26900, 17, 'published', 5],
+  ['1FMSK8DH8NG128785', 2022, 'Ford', 'Explorer', 'XLT', 'SUV', '4WD', 'Navy', 'used', 40266, 29700, 18, 'published', 4],
+  ['7FARS4H76TE136704', 2026, 'Honda', 'CR-V', 'EX-L', 'SUV', 'AWD', 'Gray', 'new', 8, 37450, 16, 'published', 4],
   ['1C6SRFFT9NN152542', 2022, 'Ram', '1500', 'Big Horn', 'Crew cab pickup', '4WD', 'Black', 'used', 37952, 36200, 15, 'sold', 3],
-  ['JTND4MBE8P3160461', 2023, 'Toyota', 'Corolla', 'SE', 'Hatchback', 'FWD', 'Orange', 'certified', 18476, 22950, 14, 'published', 4],
-  ['2T3W1RFV5MC168380', 2021, 'Toyota', 'RAV4', 'XLE', 'SUV', 'FWD', 'White', 'used', 38210, 27450, 12, 'published', 7],
+  ['5YJ3E1EA6PF144623', 2023, 'Tesla', 'Model 3', 'Standard', 'Sedan', 'RWD', 'Blue', 'used', 21083, 26900, 12, 'published', 5],
+  ['JTND4MBE8P3160461', 2023, 'Toyota', 'Corolla', 'SE', 'Hatchback', 'FWD', 'Orange', 'certified', 18476, 22950, 9, 'published', 4],
   ['KMHLM4AG5PU176299', 2023, 'Hyundai', 'Elantra', 'SEL', 'Sedan', 'FWD', 'Silver', 'used', 27631, 19800, 8, 'draft', 4],
+  ['1HGCY1F32TA102137', 2026, 'Honda', 'Accord', 'SE', 'Sedan', 'FWD', 'Black', 'new', 5, 31900, 7, 'draft', 0],
   ['3GNAXUEV5NL184218', 2022, 'Chevrolet', 'Equinox', 'LT', 'SUV', 'AWD', 'Orange', 'used', 45019, null, 6, 'draft', 3],
-  ['1HGCY1F32TA102137', 2026, 'Honda', 'Accord', 'SE', 'Sedan', 'FWD', 'Black', 'new', 5, 31900, 4, 'draft', 0],
-  ['4S4BSANC6J3110056', 2018, 'Subaru', 'Outback', 'Limited', 'SUV', 'AWD', 'Green', 'used', 84302, null, 3, 'draft', 0],
-  ['1FTEW1E59KF117975', 2019, 'Ford', 'F-150', 'Lariat', 'Crew cab pickup', '4WD', 'Blue', 'used', 61980, 33900, 2, 'draft', 6],
+  ['5XYP5DHC0NG163352', 2022, 'Kia', 'Telluride', 'SX', 'SUV', 'AWD', 'Green', 'certified', 29115, 38250, 5, 'published', 7],
+  ['4S4BSANC6J3110056', 2018, 'Subaru', 'Outback', 'Limited', 'SUV', 'AWD', 'Green', 'used', 84302, null, 4, 'draft', 0],
+  ['2HGFE2F53TH105028', 2026, 'Honda', 'Civic', 'Sport', 'Sedan', 'FWD', 'Red', 'new', 12, 27845, 3, 'published', 7, 1000, 20],
+  ['2T3W1RFV5MC168380', 2021, 'Toyota', 'RAV4', 'XLE', 'SUV', 'FWD', 'White', 'used', 38210, 27450, 2, 'published', 7],
+  ['1FTEW1E59KF117975', 2019, 'Ford', 'F-150', 'Lariat', 'Crew cab pickup', '4WD', 'Blue', 'used', 61980, 33900, 1, 'draft', 6],
 ];
 
 // prettier-ignore
