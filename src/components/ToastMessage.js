@@ -30,10 +30,12 @@ const createStyles = (colors) =>
       minHeight: sizes.touchTarget,
       maxWidth: sizes.dialogMaxWidth,
       backgroundColor: colors.text,
+      borderColor: colors.mediaControl,
       borderRadius: radii.card,
+      borderWidth: 1,
       boxShadow: '0 4px 16px rgba(3, 7, 18, 0.28)',
       paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
+      paddingVertical: spacing.xs,
     },
     message: { flex: 1 },
   });

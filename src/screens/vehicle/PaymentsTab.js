@@ -16,11 +16,7 @@ import PaymentBreakdown from './PaymentBreakdown';
 import PaymentSummary from './PaymentSummary';
 import TermSelector from './TermSelector';
 
-const INPUT_ROWS = [
-  ['downPayment', 'price'],
-  ['tradeValue', 'tradePayoff'],
-  ['aprPct', 'taxRatePct'],
-];
+const NEGOTIATED_PRICE_MIN_WIDTH = 156;
 
 /** Customers look at this tab, so it shows no dealer cost. Nothing typed here is saved. */
 export default function PaymentsTab({ vehicle, form }) {
@@ -34,6 +30,17 @@ export default function PaymentsTab({ vehicle, form }) {
   });
   const estimate = deal && estimatePayment(deal, financeSettings);
 
+  function renderInput(name) {
+    return (
+      <NumberField
+        key={name}
+        name={name}
+        errorMessage={errorMessages[name]}
+        {...PAYMENT_INPUTS[name]}
+      />
+    );
+  }
+
   return (
     <FormProvider {...form}>
       <FormContainer actions={<EstimateActions estimate={estimate} vehicle={vehicle} />}>
@@ -46,18 +53,11 @@ export default function PaymentsTab({ vehicle, form }) {
         </Card>
 
         <Card>
-          {INPUT_ROWS.map((names) => (
-            <FieldRow key={names[0]}>
-              {names.map((name) => (
-                <NumberField
-                  key={name}
-                  name={name}
-                  errorMessage={errorMessages[name]}
-                  {...PAYMENT_INPUTS[name]}
-                />
-              ))}
-            </FieldRow>
-          ))}
+          <FieldRow minFieldWidth={NEGOTIATED_PRICE_MIN_WIDTH}>
+            {['downPayment', 'price'].map(renderInput)}
+          </FieldRow>
+          <FieldRow>{['tradeValue', 'tradePayoff'].map(renderInput)}</FieldRow>
+          <FieldRow>{['aprPct', 'taxRatePct'].map(renderInput)}</FieldRow>
         </Card>
 
         {estimate && <PaymentBreakdown estimate={estimate} />}

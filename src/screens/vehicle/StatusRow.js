@@ -56,6 +56,7 @@ const createStyles = (colors) =>
       paddingHorizontal: spacing.md,
       paddingTop: spacing.sm,
     },
-    summary: { flex: 1, gap: spacing.xs / 2 },
+    // Equally tall with and without a price, so that saving the first one does not move the form.
+    summary: { flex: 1, justifyContent: 'center', minHeight: 52, gap: spacing.xs / 2 },
     badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   });

@@ -8,6 +8,7 @@ import {
   pressControl,
 } from '../../../test/interactions';
 import { renderVehicleDetail } from '../../../test/renderVehicleDetail';
+import { createDeferred } from '../../../test/syncHelpers';
 
 test.each(['overview', 'payments'])('%s shows no dealer cost or internal note', async (tab) => {
   await renderVehicleDetail({ tab, fields: { dealerCost: 21500, internalNote: 'Needs tires' } });
@@ -94,7 +95,10 @@ describe('Publish', () => {
 
   test('counts the photos that must upload first', async () => {
     const { session } = await renderVehicleDetail({ tab: 'photos', fields: { photoCount: 0 } });
-    session.api.on('POST /vehicles/:id/photos', () => new Promise(() => {}));
+    const upload = createDeferred();
+    session.api.on('POST /vehicles/:id/photos', () =>
+      upload.promise.then(() => respondWithError(415, { code: 'unsupported_image' })),
+    );
     session.device.photoLibrary.pickPhotos.mockReturnValueOnce([
       { uri: 'file:///a.jpg' },
       { uri: 'file:///b.jpg' },
@@ -105,6 +109,7 @@ describe('Publish', () => {
     await pressButton('Publish');
 
     expect(await screen.findByText('2 photos left')).toBeOnTheScreen();
+    await act(async () => upload.resolve());
   });
 
   test('lists every requirement that the server names', async () => {
