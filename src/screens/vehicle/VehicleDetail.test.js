@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildPhoto } from '../../../test/builders';
 import { respondWithError } from '../../../test/fakeApi';
 import {
   disconnectSession,
@@ -85,7 +86,10 @@ describe('unsaved edits', () => {
 
 describe('Publish', () => {
   test('reports a missing field without waiting for the server', async () => {
-    const { session } = await renderVehicleDetail({ fields: { mileage: null } });
+    const { session } = await renderVehicleDetail({
+      fields: { mileage: null },
+      photos: [buildPhoto()],
+    });
 
     await pressButton('Publish');
 
@@ -113,7 +117,7 @@ describe('Publish', () => {
   });
 
   test('lists every requirement that the server names', async () => {
-    const { session } = await renderVehicleDetail();
+    const { session } = await renderVehicleDetail({ photos: [buildPhoto()] });
     const fields = { listPrice: 'required', mileage: 'required', photos: 'required' };
     session.api.on('POST /vehicles/:id/publish', () =>
       respondWithError(422, { code: 'not_publishable', fields }),
