@@ -14,6 +14,10 @@ import (
 	"gorm.io/gorm"
 )
 
+// cleanupRetryCount adds a retry that only deletes the row. After a last attempt that panicked,
+// timed out or was killed, asynq would otherwise archive the task, and the row would stay.
+const cleanupRetryCount = 1
+
 // ErrPermanent marks a handler's error that a retry cannot fix. Wrap it with %w.
 var ErrPermanent = errors.New("permanent job failure")
 
@@ -58,7 +62,7 @@ func (jobType Type[Payload]) EnqueueIfExists(tx, query *gorm.DB, payload Payload
 func (jobType Type[Payload]) Handle(queue *Queue, handler func(context.Context, Payload) error) {
 	queue.optionsByType[jobType.Name] = []asynq.Option{
 		asynq.Queue(queue.getQueueName(jobType.IsBulk)),
-		asynq.MaxRetry(jobType.MaxRetryCount),
+		asynq.MaxRetry(jobType.MaxRetryCount + cleanupRetryCount),
 	}
 	queue.mux.HandleFunc(jobType.Name, func(ctx context.Context, _ *asynq.Task) error {
 		return queue.runPendingJob(ctx, func(encoded string) error {
@@ -73,9 +77,14 @@ func (jobType Type[Payload]) Handle(queue *Queue, handler func(context.Context, 
 
 // IsLastAttempt reports whether the job that owns ctx is abandoned if it fails now.
 func IsLastAttempt(ctx context.Context) bool {
+	return countRemainingRetries(ctx) <= 0
+}
+
+// countRemainingRetries is negative during the cleanup retry.
+func countRemainingRetries(ctx context.Context) int {
 	retryCount, _ := asynq.GetRetryCount(ctx)
 	maxRetryCount, _ := asynq.GetMaxRetry(ctx)
-	return retryCount >= maxRetryCount
+	return maxRetryCount - cleanupRetryCount - retryCount
 }
 
 // runPendingJob runs the row whose id is the task's id, and deletes it unless a retry follows.
@@ -91,7 +100,10 @@ func (queue *Queue) runPendingJob(ctx context.Context, handler func(payload stri
 		return fmt.Errorf("load job %s: %w: %w", jobID, err, asynq.RevokeTask)
 	}
 
-	handlerErr := handler(job.Payload)
+	var handlerErr error
+	if countRemainingRetries(ctx) >= 0 {
+		handlerErr = handler(job.Payload)
+	}
 	if handlerErr != nil && !IsLastAttempt(ctx) && !errors.Is(handlerErr, ErrPermanent) {
 		return handlerErr
 	}

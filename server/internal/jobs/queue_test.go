@@ -58,6 +58,12 @@ func TestFailingJobStopsAfterMaxRetryCount(t *testing.T) {
 	require.EqualValues(t, 2, attemptCount)
 }
 
+func TestJobWhoseLastAttemptNeverReturnsIsDeleted(t *testing.T) {
+	attemptCount := runSampleJob(t, "", func(string, int32) error { panic(errHandler) })
+
+	require.EqualValues(t, 2, attemptCount)
+}
+
 func TestPermanentFailureIsNotRetried(t *testing.T) {
 	attemptCount := runSampleJob(t, "", func(string, int32) error { return jobs.ErrPermanent })
 
