@@ -16,9 +16,13 @@ export class ApiError extends Error {
   }
 }
 
+export function createOfflineError() {
+  return new ApiError({ code: 'offline', message: OFFLINE_MESSAGE });
+}
+
 function convertToApiError(response) {
   if (!response?.status) {
-    return new ApiError({ code: 'offline', message: OFFLINE_MESSAGE });
+    return createOfflineError();
   }
   const { status, data: body } = response;
   // An error page from a reverse proxy has no code or message.
@@ -50,7 +54,12 @@ export function createApiClient({
 
   client.interceptors.response.use(
     (response) => {
-      onReachabilityChange(true);
+      // A guest network or a web filter can answer with its own page, which confirms nothing.
+      const isFromServer = !response.headers.has('Content-Type', /^text\/html/);
+      onReachabilityChange(isFromServer);
+      if (!isFromServer) {
+        throw createOfflineError();
+      }
       return response;
     },
     (error) => {

@@ -57,3 +57,17 @@ test('does not report the 401 of a failed sign-in', async () => {
   await expect(client.post('/auth/login')).rejects.toMatchObject({ code: 'bad_credentials' });
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
+
+test("reports a web filter's page with status 200 as offline", async () => {
+  const { client } = createSubject();
+  const adapter = async (config) => ({
+    status: 200,
+    headers: { 'Content-Type': 'text/html; charset=utf-8' },
+    data: '<h1>Sign in to the guest network</h1>',
+    config,
+  });
+
+  await expect(client.patch('/vehicles/1', {}, { adapter })).rejects.toMatchObject({
+    code: 'offline',
+  });
+});

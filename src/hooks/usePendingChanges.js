@@ -26,11 +26,10 @@ function buildGroup(changes, viewsById, memberships) {
  * `location` is null once the user has lost that membership.
  */
 export function usePendingChanges() {
-  const { outbox, views, delivery, problemActions } = useEngine();
+  const { outbox, views, problemActions } = useEngine();
   const { memberships } = useCurrentLocation();
-  const changes = useStore(outbox.store, (state) => state.changes);
+  const { changes, completedCount } = useStore(outbox.store);
   const viewsById = useStore(views.store, (state) => state.viewsById);
-  const confirmedCount = useStore(delivery.store, (state) => state.confirmedCount);
 
   const groups = useMemo(() => {
     const getRank = (group) => SYNC_STATE_ORDER.indexOf(group.syncState);
@@ -41,7 +40,7 @@ export function usePendingChanges() {
 
   return {
     groups,
-    confirmedCount,
+    completedCount,
     mergeableCount: groups.filter(({ conflict }) => conflict && isMergeable(conflict)).length,
     unreadableCount: outbox.unreadableCount,
     ...problemActions,

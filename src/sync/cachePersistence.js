@@ -16,7 +16,7 @@ export async function openCachePersistence({ cache, files, rolesByLocationId }) 
   const getPrefix = (locationId) => `${KEY_PREFIX}${locationId}.${rolesByLocationId[locationId]}.`;
   const getManifestKey = (locationId) => `${getPrefix(locationId)}manifest`;
   const storedShardsByKey = new Map();
-  const storedCheckpoints = {};
+  const storedManifestsByLocationId = new Map();
   let flushTimer = null;
   let isClosed = false;
 
@@ -31,7 +31,8 @@ export async function openCachePersistence({ cache, files, rolesByLocationId }) 
     const shards = await Promise.all(manifest?.shardKeys.map(files.readValue) ?? []);
     if (manifest && shards.every(Boolean)) {
       manifest.shardKeys.forEach((key, index) => storedShardsByKey.set(key, shards[index]));
-      storedCheckpoints[locationId] = manifest.checkpoint;
+      storedManifestsByLocationId.set(locationId, manifest);
+      cache.setCheckpoint(locationId, manifest.checkpoint);
     }
   }
 
@@ -42,8 +43,7 @@ export async function openCachePersistence({ cache, files, rolesByLocationId }) 
       vehicles.forEach((vehicle) => vehiclesById.set(vehicle.id, vehicle));
       Object.entries(photoLists).forEach(([id, list]) => photoListsByVehicleId.set(id, list));
     }
-    const checkpointsByLocationId = { ...storedCheckpoints };
-    cache.store.setState({ vehiclesById, photoListsByVehicleId, checkpointsByLocationId });
+    cache.store.setState({ vehiclesById, photoListsByVehicleId });
   }
 
   function buildShards({ vehiclesById, photoListsByVehicleId }, locationId) {
@@ -74,21 +74,26 @@ export async function openCachePersistence({ cache, files, rolesByLocationId }) 
     return shallow(vehicles, stored?.vehicles) && shallow(photoLists, stored?.photoLists);
   }
 
+  function isManifestStored(locationId, { checkpoint, shardKeys }) {
+    const stored = storedManifestsByLocationId.get(locationId) ?? { shardKeys: [] };
+    return checkpoint === stored.checkpoint && shallow(shardKeys, stored.shardKeys);
+  }
+
   /** Writes the manifest last, so that a stored checkpoint is never ahead of the stored shards. */
   async function writeLocation(state, locationId) {
     const shardsByKey = buildShards(state, locationId);
-    const changedShards = [...shardsByKey].filter(([key, shard]) => !isShardStored(key, shard));
+    for (const [key, shard] of shardsByKey) {
+      if (!isShardStored(key, shard)) {
+        await files.writeValue(key, shard);
+        storedShardsByKey.set(key, shard);
+      }
+    }
     const checkpoint = state.checkpointsByLocationId[locationId];
-    if (changedShards.length === 0 && checkpoint === storedCheckpoints[locationId]) {
-      return;
+    const manifest = { checkpoint, shardKeys: [...shardsByKey.keys()] };
+    if (!isManifestStored(locationId, manifest)) {
+      await files.writeValue(getManifestKey(locationId), manifest);
+      storedManifestsByLocationId.set(locationId, manifest);
     }
-    for (const [key, shard] of changedShards) {
-      await files.writeValue(key, shard);
-    }
-    const shardKeys = [...shardsByKey.keys()];
-    await files.writeValue(getManifestKey(locationId), { checkpoint, shardKeys });
-    changedShards.forEach(([key, shard]) => storedShardsByKey.set(key, shard));
-    storedCheckpoints[locationId] = checkpoint;
   }
 
   const writeLocations = coalesceCalls(async () => {

@@ -40,6 +40,7 @@ test("rewrites only a changed vehicle's shard, and then the manifest", async () 
   const writeText = jest.spyOn(fileStore, 'writeText');
 
   cache.storeVehicles([buildVehicle({ changeSequence: 3 })]);
+  cache.setCheckpoint('location-1', { changeSequence: 3 });
   await close();
 
   expect(writeText.mock.calls.map(([fileName]) => fileName)).toEqual([FIRST_SHARD, MANIFEST]);
@@ -89,4 +90,21 @@ test('writes a change that met a full disk on the next flush', async () => {
   await close();
 
   expect((await openCache(fileStore)).cache.getVehicle('vehicle-1').mileage).toBe(7);
+});
+
+test('drops a sold vehicle whose shard was written just before the disk filled', async () => {
+  const { disk, fileStore } = await createStoredCache();
+  const { cache, flushCache, close } = await openCache(fileStore);
+  jest.spyOn(fileStore, 'writeText').mockImplementationOnce(async (fileName, text) => {
+    fileStore.files.set(fileName, text);
+    disk.isFull = true;
+  });
+  cache.storeVehicles([buildVehicle({ id: 'vehicle-11', changeSequence: 3 })]);
+  await flushCache();
+
+  disk.isFull = false;
+  cache.storeVehicles([buildVehicle({ id: 'vehicle-11', changeSequence: 4, status: 'sold' })]);
+  await close();
+
+  expect((await openCache(fileStore)).cache.getVehicle('vehicle-11')).toBeUndefined();
 });

@@ -57,14 +57,7 @@ export function createChangeRequests({ client, cache, uploadQueue }) {
   }
 
   async function sendDelete({ id, vehicleId, photoId }) {
-    try {
-      await photosApi.deletePhoto(client, vehicleId, photoId, id);
-    } catch (error) {
-      // A 404 means that the photo was never uploaded, or that another user deleted it.
-      if (error.status !== 404) {
-        throw error;
-      }
-    }
+    await photosApi.deletePhoto(client, vehicleId, photoId, id);
     await refreshPhotos(vehicleId);
   }
 

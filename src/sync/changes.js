@@ -54,7 +54,9 @@ export function selectFieldChanges(changes, vehicleId) {
 export function groupChangesByVehicle(changes) {
   const groups = new Map();
   for (const change of changes) {
-    groups.set(change.vehicleId, [...(groups.get(change.vehicleId) ?? []), change]);
+    const group = groups.get(change.vehicleId) ?? [];
+    group.push(change);
+    groups.set(change.vehicleId, group);
   }
   return groups;
 }
@@ -68,12 +70,13 @@ export function mergePatches(changes) {
  * Returns the outbox edit that merges a vehicle's later field changes into its rejected one and
  * requeues the result. A rejected change would otherwise block the edit that corrects it. The
  * result replaces the last change, whose id the server has never seen and so cannot replay.
+ * Returns null when there is nothing to merge.
  */
 export function mergeIntoRejectedChange(changes, vehicleId) {
   const fieldChanges = selectFieldChanges(changes, vehicleId);
   const [rejected] = fieldChanges;
   if (fieldChanges.length < 2 || rejected.state !== 'failed') {
-    return {};
+    return null;
   }
   const [{ id, ordinal }, ...earlierChanges] = [...fieldChanges].reverse();
   const merged = requeueChange(rejected, { id, ordinal, patch: mergePatches(fieldChanges) });

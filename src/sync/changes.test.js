@@ -60,6 +60,6 @@ describe('mergeIntoRejectedChange', () => {
   });
 
   test('leaves a rejected change that has no later edit', () => {
-    expect(mergeIntoRejectedChange([rejected], 'vehicle-1')).toEqual({});
+    expect(mergeIntoRejectedChange([rejected], 'vehicle-1')).toBeNull();
   });
 });

@@ -3,15 +3,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { validatePricing } from '../utils/pricing';
 import { getMissingPublishFields } from '../utils/publishing';
 import { hasValue } from '../utils/values';
-import { mergePatches, selectFieldChanges } from './changes';
+import { mergePatches, selectFieldChanges, UNSENT_VERSION } from './changes';
 
-/** The server's changedFields describe one baseVersion, so an update on another is left out. */
+/** The server's changedFields start at one baseVersion, so an update on an older one is left out. */
 function selectConflictChanges(fieldChanges) {
-  const [first] = fieldChanges;
-  const endIndex = fieldChanges.findIndex((change) => change.baseVersion !== first.baseVersion);
-  return first.type === 'create' || endIndex === -1
-    ? fieldChanges
-    : fieldChanges.slice(0, endIndex);
+  const { baseVersion = UNSENT_VERSION } = fieldChanges[0];
+  const endIndex = fieldChanges.findIndex((change) => change.baseVersion < baseVersion);
+  return endIndex === -1 ? fieldChanges : fieldChanges.slice(0, endIndex);
 }
 
 /**

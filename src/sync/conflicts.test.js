@@ -46,7 +46,8 @@ test('omits a field that both sides set to one value', () => {
 
 test.each([
   ['includes a later edit with the same baseVersion', 1, 3],
-  ['excludes a later edit with another baseVersion', 2, 1],
+  ['includes a later edit with a newer baseVersion', 2, 3],
+  ['excludes a later edit with an older baseVersion', 0, 1],
 ])('%s', (_, baseVersion, expectedValue) => {
   const change = buildConflictChange({ patch: { mileage: 1 }, theirFields: { mileage: 2 } });
   const laterChange = buildChange({ id: 'change-2', patch: { mileage: 3 }, baseVersion });

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createOfflineError } from '../api/client';
 import { ignoreError } from './concurrency';
 
 /**
@@ -48,11 +49,23 @@ export function createConnectivity({ network, sendProbe, getRetryDelay }) {
     }
   }
 
+  /** Settles like `task()`, unless the device is offline or goes offline first. */
+  function runWhileOnline(task) {
+    if (!store.getState().isOnline) {
+      return Promise.reject(createOfflineError());
+    }
+    return new Promise((resolve, reject) => {
+      const stopListening = store.subscribe(() => reject(createOfflineError()));
+      task().then(resolve, reject).finally(stopListening);
+    });
+  }
+
   return {
     store,
     isOnline: () => store.getState().isOnline,
     setServerReachable,
     probeServer,
+    runWhileOnline,
     start() {
       unsubscribe = network.subscribe(handleNetworkChange);
     },

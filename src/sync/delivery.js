@@ -6,27 +6,41 @@ import {
   selectVehicleChanges,
   UNSENT_VERSION,
 } from './changes';
+import { SyncError } from './errors';
 
 const RETRYABLE_STATUSES = [401, 408, 429];
 
+/** 'server_error' is also a proxy's own 4xx page, which says nothing about the change. */
+function isServerFailure(error) {
+  return error.status >= 500 || error.code === 'server_error';
+}
+
 function isRejection(error) {
-  const isClientError = error.status >= 400 && error.status < 500;
-  return (
-    error.code === 'file_missing' || (isClientError && !RETRYABLE_STATUSES.includes(error.status))
-  );
+  const isRefusedByServer =
+    error.status >= 400 && !isServerFailure(error) && !RETRYABLE_STATUSES.includes(error.status);
+  return isRefusedByServer || error.code === 'file_missing';
+}
+
+function serializeError({ code, message, fields }) {
+  return { code, message, fields };
 }
 
 /**
  * Makes one attempt at a change and records the outcome in the outbox. The store holds each
- * running upload's progress, and the count of changes confirmed since the outbox was last empty.
+ * running upload's progress.
  */
 export function createDelivery({ outbox, versions, cache, flushCache, sendChange }) {
-  const store = createStore(() => ({ progressByPhotoId: {}, confirmedCount: 0 }));
+  const store = createStore(() => ({ progressByPhotoId: {} }));
 
   function setProgress(photoId, progress) {
     store.setState(({ progressByPhotoId }) => ({
       progressByPhotoId: { ...progressByPhotoId, [photoId]: progress },
     }));
+  }
+
+  function clearProgress(photoId) {
+    const { [photoId]: _, ...progressByPhotoId } = store.getState().progressByPhotoId;
+    store.setState({ progressByPhotoId });
   }
 
   async function confirmChange(change, appliedVersion) {
@@ -41,11 +55,6 @@ export function createDelivery({ outbox, versions, cache, flushCache, sendChange
       );
       return { put: versions.rebaseChanges(otherChanges), remove: [change] };
     });
-    store.setState(({ confirmedCount }) =>
-      outbox.getChanges().length === 0
-        ? store.getInitialState()
-        : { confirmedCount: confirmedCount + 1 },
-    );
   }
 
   async function recordConflict(change, { code, vehicle, changedFields = [] }) {
@@ -66,16 +75,16 @@ export function createDelivery({ outbox, versions, cache, flushCache, sendChange
     }
   }
 
-  async function recordFailure(change, error) {
-    const { code, message, fields } = error;
-    if (code === 'version_conflict' || code === 'duplicate_vin') {
+  /** Rethrows an error that is neither a conflict nor a rejection. */
+  async function recordRefusal(change, error) {
+    if (error.code === 'version_conflict' || error.code === 'duplicate_vin') {
       await recordConflict(change, error.body);
     } else if (isRejection(error)) {
-      await outbox.updateChange(change.id, { state: 'failed', error: { code, message, fields } });
-      await outbox.commitEdit((changes) => mergeIntoRejectedChange(changes, change.vehicleId));
+      await outbox.updateChange(change.id, { state: 'failed', error: serializeError(error) });
+      await outbox.commitEdit(
+        (changes) => mergeIntoRejectedChange(changes, change.vehicleId) ?? {},
+      );
     } else {
-      const serverError = error.status >= 500 ? { code, message, fields } : undefined;
-      await outbox.updateChange(change.id, { state: 'queued', error: serverError });
       throw error;
     }
   }
@@ -84,10 +93,19 @@ export function createDelivery({ outbox, versions, cache, flushCache, sendChange
   async function deliverChange(change) {
     try {
       await outbox.updateChange(change.id, { state: 'sent' });
-      const onProgress = (progress) => setProgress(change.photoId, progress);
-      await confirmChange(change, await sendChange(change, onProgress));
+      await sendChange(change, (progress) => setProgress(change.photoId, progress)).then(
+        (appliedVersion) => confirmChange(change, appliedVersion),
+        (error) => recordRefusal(change, error),
+      );
     } catch (error) {
-      await recordFailure(change, error);
+      const isShownToUser = isServerFailure(error) || error instanceof SyncError;
+      await outbox.updateChange(change.id, {
+        state: 'queued',
+        error: isShownToUser ? serializeError(error) : undefined,
+      });
+      throw error;
+    } finally {
+      clearProgress(change.photoId);
     }
   }
 

@@ -8,11 +8,12 @@ import {
   waitForEmptyOutbox,
   waitForSyncState,
 } from '../../test/session';
-import { getIds } from '../../test/syncHelpers';
+import { createDeferred, getIds } from '../../test/syncHelpers';
 
 const vehicle = buildVehicle({ photoCount: 0, thumbnailUrl: null });
 const NEW_DRAFT = { locationId: 'location-1', vin: '1FTEW1E50KFA00001' };
 const UPDATE_ROUTE = 'PATCH /vehicles/vehicle-1';
+const UPLOAD_ROUTE = 'POST /vehicles/vehicle-1/photos';
 const PUBLISH_ROUTE = 'POST /vehicles/vehicle-1/publish';
 
 async function createSubject({ isOnline = true, ...options } = {}) {
@@ -127,6 +128,40 @@ describe('edits', () => {
 
     expect(inventory.getVehicle(vehicle.id).mileage).toBe(1);
   });
+
+  test('a full disk that stops the next edit from being rebased is reported', async () => {
+    const { savePatch, engine, device } = await createSubject({ isOnline: false });
+    await savePatch(vehicle, { mileage: 1 }, 1);
+    await savePatch(vehicle, { mileage: 2 }, 1);
+
+    device.disk.isFull = true;
+    device.network.emit(true);
+
+    await waitFor(() => expect(engine.outbox.getChanges()[0].error?.code).toBe('storage_full'));
+  });
+
+  test('"Take theirs" also covers an edit of that field saved during the conflict', async () => {
+    const { savePatch, resolveConflict, sendOutbox, engine, inventory } = await createSubject();
+    inventory.editVehicle(vehicle.id, { mileage: 50000 });
+    await savePatch(vehicle, { mileage: 40000 }, 1);
+    await waitForSyncState(engine, vehicle.id, 'conflict');
+    await savePatch(vehicle, { mileage: 41000 }, 2);
+
+    await resolveConflict(vehicle.id, []);
+    await sendOutbox();
+
+    expect(inventory.getVehicle(vehicle.id).mileage).toBe(50000);
+  });
+
+  test("a proxy's 404 page is retried and rejects nothing", async () => {
+    const { savePatch, engine, api } = await createSubject();
+    api.on(UPDATE_ROUTE, () => respondWithError(404, {}));
+
+    await savePatch(vehicle, { mileage: 1 }, 1);
+    await waitFor(() => expect(engine.outbox.getChanges()[0].error).toBeDefined());
+
+    expect(engine.views.getView(vehicle.id).syncState).toBe('queued');
+  });
 });
 
 describe('drafts', () => {
@@ -170,6 +205,17 @@ describe('drafts', () => {
     expect(engine.outbox.getChanges()).toEqual([]);
   });
 
+  test('discarding a create discards a photo that is still being resized', async () => {
+    const { createDraft, addPhotos, discardChange, engine } = await createSubject({
+      isOnline: false,
+    });
+    const draft = engine.views.getView(await createDraft(NEW_DRAFT));
+
+    await Promise.all([addPhotos(draft, ['a']), discardChange(engine.outbox.getChanges()[0])]);
+
+    expect(engine.outbox.getChanges()).toEqual([]);
+  });
+
   test('findByVin finds an unsent draft', async () => {
     const { createDraft, findByVin } = await createSubject({ isOnline: false });
     const id = await createDraft(NEW_DRAFT);
@@ -189,15 +235,12 @@ describe('photos', () => {
     const { addPhotos, deletePhoto, getQueuedPhotoIds, sendOutbox, api } = await createSubject({
       isOnline: false,
     });
-    api.on('DELETE /vehicles/:id/photos/:photoId', () =>
-      respondWithError(404, { code: 'not_found' }),
-    );
     await addPhotos(vehicle, ['a']);
 
     await deletePhoto(vehicle, getQueuedPhotoIds()[0]);
     await sendOutbox();
 
-    expect(api.getRequests('POST /vehicles/vehicle-1/photos')).toEqual([]);
+    expect(api.getRequests(UPLOAD_ROUTE)).toEqual([]);
   });
 
   test('retryPhoto uploads a rejected photo', async () => {
@@ -260,6 +303,28 @@ describe('status changes', () => {
     ]);
   });
 
+  test('publish is refused when the signal drops while its photos upload', async () => {
+    const { addPhotos, changeStatus, api, device } = await createSubject();
+    const upload = createDeferred();
+    api.on(UPLOAD_ROUTE, () => upload.promise);
+    await addPhotos(vehicle, ['a']);
+    const publication = changeStatus(vehicle.id, 'publish');
+
+    device.network.emit(false);
+    device.network.emit(true);
+    upload.resolve();
+
+    await expect(publication).rejects.toThrow('Connect to publish');
+  });
+
+  test('a photo that cannot be uploaded does not block "Mark sold"', async () => {
+    const { addPhotos, changeStatus, api } = await createSubject();
+    api.on(UPLOAD_ROUTE, () => respondWithError(507, { code: 'storage_full' }));
+    await addPhotos(vehicle, ['a']);
+
+    expect(await changeStatus(vehicle.id, 'sell')).toMatchObject({ status: 'sold' });
+  });
+
   test('publish is refused while an edit is in conflict', async () => {
     const { savePatch, changeStatus, inventory } = await createSubject();
     inventory.editVehicle(vehicle.id, { listPrice: 1 });
@@ -307,13 +372,16 @@ describe('live updates', () => {
     await waitFor(() => expect(engine.views.getView(vehicle.id).mileage).toBe(7));
   });
 
-  test('feed.item invalidates the feed query', async () => {
+  test.each([
+    ['feed.item', ['feed']],
+    ['location.updated', ['locations', 'location-1', 'team']],
+  ])('%s invalidates the query %j', async (type, queryKey) => {
     const { api, services } = await createSubject();
-    services.queryClient.setQueryData(['feed'], {});
+    services.queryClient.setQueryData(queryKey, {});
 
-    api.emitEvent({ type: 'feed.item' });
+    api.emitEvent({ type, locationId: 'location-1' });
 
-    expect(services.queryClient.getQueryState(['feed']).isInvalidated).toBe(true);
+    expect(services.queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
   });
 
   test("location.updated reloads the location's settings", async () => {

@@ -1,8 +1,7 @@
 import { ignoreError } from './concurrency';
 import { createRealtimeClient } from './realtime';
 
-const SESSION_ENDED_CLOSE_CODE = 4401;
-const NOT_MEMBER_CLOSE_CODE = 4403;
+const ACCESS_DENIED_CLOSE_CODES = [4401, 4403];
 
 /** Keeps the cache and the profile current, from socket messages and after each interruption. */
 export function createLiveUpdates({
@@ -46,13 +45,12 @@ export function createLiveUpdates({
         handleHeartbeat(message);
         break;
       case 'vehicle.updated':
-        catchUp.handleChangeEvent(message);
-        break;
       case 'photo.updated':
-        catchUp.handleChangeEvent({ ...message, photos: message.photos ?? [] });
+        catchUp.handleChangeEvent(message);
         break;
       case 'location.updated':
         refreshProfile();
+        queryClient.invalidateQueries({ queryKey: ['locations', message.locationId, 'team'] });
         break;
       case 'feed.item':
         refreshFeed();
@@ -60,10 +58,12 @@ export function createLiveUpdates({
     }
   }
 
+  /**
+   * Only the profile request's 401 ends the session. The server also closes with 4401 when a valid
+   * token arrives late on a weak signal, where the user could not sign in again.
+   */
   function handleClose(code) {
-    if (code === SESSION_ENDED_CLOSE_CODE) {
-      session.expireSession(socketOptions.token);
-    } else if (code === NOT_MEMBER_CLOSE_CODE) {
+    if (ACCESS_DENIED_CLOSE_CODES.includes(code)) {
       refreshProfile();
     } else {
       connectivity.probeServer();

@@ -32,6 +32,7 @@ function sortByOrdinal(changes) {
 /**
  * Loads one user's pending changes, each of which has its own key. A record in another format is
  * counted in `unreadableCount` and left as it is, for the app version that can read it.
+ * The store's `completedCount` counts the changes that have left since the outbox was last empty.
  */
 export async function openOutbox({ keyValueStore, userId }) {
   const keyPrefix = `lotside/outbox/${userId}/`;
@@ -41,7 +42,7 @@ export async function openOutbox({ keyValueStore, userId }) {
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   const entries = await keyValueStore.multiGet(keys);
   const storedChanges = sortByOrdinal(entries.flatMap(([, text]) => parseChange(text) ?? []));
-  const store = createStore(() => ({ changes: storedChanges }));
+  const store = createStore(() => ({ changes: storedChanges, completedCount: 0 }));
   let lastOrdinal = storedChanges.at(-1)?.ordinal ?? 0;
 
   const getChanges = () => store.getState().changes;
@@ -66,7 +67,11 @@ export async function openOutbox({ keyValueStore, userId }) {
     const editedIds = new Set([...put, ...remove].map((change) => change.id));
     if (editedIds.size > 0) {
       const otherChanges = getChanges().filter((change) => !editedIds.has(change.id));
-      store.setState({ changes: sortByOrdinal([...otherChanges, ...newChanges]) });
+      const changes = sortByOrdinal([...otherChanges, ...newChanges]);
+      store.setState(({ completedCount }) => ({
+        changes,
+        completedCount: changes.length === 0 ? 0 : completedCount + remove.length,
+      }));
     }
   }
 

@@ -92,3 +92,15 @@ test.each([
   expect(outbox.unreadableCount).toBe(1);
   expect(await keyValueStore.getItem('lotside/outbox/user-1/x')).toBe(text);
 });
+
+test.each([
+  ['counts a change that leaves while another waits', ['a'], 1],
+  ['restarts completedCount when it empties', ['a', 'b'], 0],
+])('%s', async (_, removedIds, expectedCount) => {
+  const outbox = await openOutbox({ keyValueStore: createMemoryKeyValueStore(), userId: 'user-1' });
+  await outbox.commitEdit(() => ({ put: [buildChange({ id: 'a' }), buildChange({ id: 'b' })] }));
+
+  await outbox.commitEdit(() => ({ remove: removedIds.map((id) => ({ id })) }));
+
+  expect(outbox.store.getState().completedCount).toBe(expectedCount);
+});

@@ -71,8 +71,9 @@ export function createProblemActions({ outbox, uploadQueue, scheduler, generateU
   }
 
   /** Discarding a create discards the whole draft. */
-  function discardChange({ id, type, vehicleId }) {
-    return outbox.commitEdit((changes) => ({
+  async function discardChange({ id, type, vehicleId }) {
+    await uploadQueue.waitUntilIdle();
+    await outbox.commitEdit((changes) => ({
       remove:
         type === 'create'
           ? selectDraftChanges(changes, vehicleId)

@@ -81,7 +81,7 @@ function projectPhotoSummary(vehicle, photoList, changes, getLocalUri) {
   const hasNewPrimary = serverPhotos.length > 0 && photos[0] !== serverPhotos[0];
   return {
     photoCount: Math.max(0, vehicle.photoCount + photos.length - serverPhotos.length),
-    thumbnailUrl: hasNewPrimary ? thumbnailUrl : vehicle.thumbnailUrl,
+    thumbnailUrl: hasNewPrimary ? thumbnailUrl : (vehicle.thumbnailUrl ?? thumbnailUrl),
   };
 }
 

@@ -77,6 +77,15 @@ describe('projectVehicle', () => {
     expect(getProjection({ serverVehicle, changes: [upload] }).thumbnailUrl).toBe('file:///c.jpg');
   });
 
+  test('uses a first pending photo as the thumbnail when the photo list is stale', () => {
+    const serverVehicle = buildVehicle({ photoCount: 0, thumbnailUrl: null, changeSequence: 3 });
+    const photoList = { changeSequence: 2, items: [] };
+
+    expect(getProjection({ serverVehicle, photoList, changes: [upload] }).thumbnailUrl).toBe(
+      'file:///c.jpg',
+    );
+  });
+
   test("adds a pending photo to the server's count when the photo list is not cached", () => {
     const serverVehicle = buildVehicle({ photoCount: 20, thumbnailUrl: '/primary.jpg' });
 

@@ -1,4 +1,4 @@
-import { getOrderingKey, selectSendableChanges, selectVehicleChanges } from './changes';
+import { getOrderingKey, selectSendableChanges } from './changes';
 
 // Android allows five requests to a host, so uploads leave connections free for edits and reads.
 const MAX_CONCURRENT_UPLOADS = 2;
@@ -83,12 +83,11 @@ export function createScheduler({ outbox, connectivity, deliverChange, getRetryD
   }
 
   /**
-   * Sends one vehicle's changes at once, ahead of backoff and the concurrency limits. Resolves
-   * when none is left that can be sent, and rejects with the first error that needs a retry.
+   * Sends the changes that `selectChanges` picks, ahead of backoff and the concurrency limits.
+   * Resolves when none is left that can be sent, and rejects with the first retryable error.
    */
-  async function flushVehicle(vehicleId) {
-    const getNextChanges = () =>
-      selectSendableChanges(selectVehicleChanges(outbox.getChanges(), vehicleId));
+  async function flushChanges(selectChanges) {
+    const getNextChanges = () => selectSendableChanges(selectChanges(outbox.getChanges()));
     while (isRunning && getNextChanges().length > 0) {
       const outcomes = await Promise.all(getNextChanges().map(joinAttempt));
       const error = outcomes.find(Boolean);
@@ -100,13 +99,12 @@ export function createScheduler({ outbox, connectivity, deliverChange, getRetryD
 
   return {
     retryNow,
-    flushVehicle,
+    flushChanges,
     start() {
       isRunning = true;
-      subscriptions = [
-        outbox.store.subscribe(startAttempts),
-        connectivity.store.subscribe(retryNow),
-      ];
+      subscriptions = [outbox.store, connectivity.store].map((store) =>
+        store.subscribe(startAttempts),
+      );
       startAttempts();
     },
     /** Resolves once the running attempts have recorded their outcomes. */

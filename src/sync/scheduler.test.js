@@ -48,18 +48,28 @@ test('retries with a growing delay', async () => {
   expect(await getAttemptedIdsAfter(1)).toHaveLength(3);
 });
 
-test('skips the retry delay on reconnect', async () => {
+test('sends at once on reconnect', async () => {
+  const { scheduler, connectivity, getAttemptedIdsAfter } = await createSubject([{ id: 'a' }]);
+  connectivity.setServerReachable(false);
+  scheduler.start();
+
+  connectivity.setServerReachable(true);
+
+  expect(await getAttemptedIdsAfter(0)).toEqual(['a']);
+});
+
+test('keeps the retry delay of a request that gets no response while probes do', async () => {
   const { scheduler, connectivity, deliverChange, getAttemptedIdsAfter } = await createSubject([
     { id: 'a' },
   ]);
-  deliverChange.mockRejectedValueOnce(new Error('network error'));
+  deliverChange.mockRejectedValue(new Error('connection reset'));
   scheduler.start();
   await getAttemptedIdsAfter(0);
 
   connectivity.setServerReachable(false);
   connectivity.setServerReachable(true);
 
-  expect(await getAttemptedIdsAfter(0)).toEqual(['a', 'a']);
+  expect(await getAttemptedIdsAfter(999)).toEqual(['a']);
 });
 
 test('runs at most two uploads at once, and an edit beside them', async () => {
@@ -75,19 +85,19 @@ test('runs at most two uploads at once, and an edit beside them', async () => {
   expect(await getAttemptedIdsAfter(0)).toEqual(['a', 'b', 'edit']);
 });
 
-test('flushVehicle joins a running attempt and does not repeat it', async () => {
+test('flushChanges joins a running attempt and does not repeat it', async () => {
   const { scheduler, getAttemptedIdsAfter } = await createSubject([{ id: 'a' }, { id: 'b' }]);
   scheduler.start();
 
-  await scheduler.flushVehicle('vehicle-1');
+  await scheduler.flushChanges((changes) => changes);
 
   expect(await getAttemptedIdsAfter(0)).toEqual(['a', 'b']);
 });
 
-test('flushVehicle rejects instead of waiting for a retry', async () => {
+test('flushChanges rejects instead of waiting for a retry', async () => {
   const { scheduler, deliverChange } = await createSubject([{ id: 'a' }]);
   deliverChange.mockRejectedValue(new Error('HTTP 503'));
   scheduler.start();
 
-  await expect(scheduler.flushVehicle('vehicle-1')).rejects.toThrow('HTTP 503');
+  await expect(scheduler.flushChanges((changes) => changes)).rejects.toThrow('HTTP 503');
 });

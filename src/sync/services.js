@@ -67,7 +67,7 @@ export function createServices({
     if (!isActive) {
       engine?.flushCache();
     } else if (!wasActive) {
-      session.restoreSession();
+      session.restoreSession({ isAppActive: true });
       connectivity.probeServer();
       engine?.resume();
     }
@@ -85,7 +85,7 @@ export function createServices({
     start() {
       connectivity.start();
       unsubscribeFromAppState = device.appState.subscribe(handleAppStateChange);
-      return session.restoreSession();
+      return session.restoreSession({ isAppActive: wasActive });
     },
     stop() {
       unsubscribeFromAppState();

@@ -79,11 +79,19 @@ export function createSession({
     }
   }
 
-  /** A storage error is no sign-out: the status stays 'loading' until a later call succeeds. */
-  function restoreSession() {
+  /**
+   * A storage error deletes nothing. In the background the phone may be locked, so the status
+   * stays 'loading' for a later call. In the foreground, sign-in is the user's only way forward.
+   */
+  function restoreSession({ isAppActive }) {
     return runExclusive(async () => {
-      if (store.getState().status === 'loading') {
-        await loadStoredSession().catch(ignoreError);
+      if (store.getState().status !== 'loading') {
+        return;
+      }
+      try {
+        await loadStoredSession();
+      } catch {
+        store.setState({ status: isAppActive ? 'signedOut' : 'loading' });
       }
     });
   }
@@ -105,9 +113,7 @@ export function createSession({
     await Promise.allSettled([credentialStore.deleteCredentials(), getFiles(user.id).deleteAll()]);
     store.setState({ ...SIGNED_OUT_STATE, hasExpired });
     queryClient.clear();
-    if (!hasExpired) {
-      meApi.revokeSession(createClient(token)).catch(ignoreError);
-    }
+    meApi.revokeSession(createClient(token)).catch(ignoreError);
   }
 
   function endSession(token, options) {
@@ -127,7 +133,7 @@ export function createSession({
         return;
       }
       if (profile.memberships.length === 0) {
-        await clearSession({ hasExpired: false });
+        await clearSession({ hasExpired: true });
       } else {
         await saveProfile(token, profile);
       }

@@ -59,6 +59,13 @@ describe('at launch', () => {
     expect(getState(await restartApp(session)).status).toBe('signedOut');
   });
 
+  test('offers sign-in when the secure store fails in the foreground', async () => {
+    const session = await createTestSession();
+    session.device.secureStore.getItem = () => Promise.reject(new Error('could not decrypt'));
+
+    expect(getState(await restartApp(session)).status).toBe('signedOut');
+  });
+
   test('waits for a locked phone instead of signing out', async () => {
     const session = await createTestSession();
     const { secureStore, appState } = session.device;
@@ -88,13 +95,23 @@ describe('when the session ends', () => {
     expect(inventory.getVehicle(vehicle.id).mileage).toBe(7);
   });
 
-  test('close code 4401 expires the session', async () => {
+  test('close code 4401 expires a session that the server refuses', async () => {
     const { services, api } = await createTestSession();
+    api.on('GET /me', () => respondWithError(401, { code: 'unauthorized' }));
 
     api.sockets.at(-1).emitClose(4401);
     await waitForStatus(services, 'signedOut');
 
     expect(getState(services).hasExpired).toBe(true);
+  });
+
+  test('close code 4401 keeps a valid session whose token reached the socket too late', async () => {
+    const { services, api } = await createTestSession();
+
+    api.sockets.at(-1).emitClose(4401);
+    await services.session.refreshProfile();
+
+    expect(getState(services).status).toBe('signedIn');
   });
 
   test('a late 401 for an earlier token does not end the new session', async () => {
@@ -198,6 +215,6 @@ describe('when access changes', () => {
 
     await services.session.refreshProfile();
 
-    expect(getState(services).status).toBe('signedOut');
+    expect(getState(services)).toMatchObject({ status: 'signedOut', hasExpired: true });
   });
 });

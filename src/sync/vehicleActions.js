@@ -57,23 +57,20 @@ export function createVehicleActions({
     if (Object.keys(patch).length === 0) {
       return;
     }
-    await outbox.commitEdit(() => {
-      const update = {
+    await outbox.commitEdit((changes) => {
+      const update = buildPendingChange(generateUuid(), vehicle, {
         type: 'update',
         patch,
         baseVersion: versions.rebaseVersion(vehicle.id, baseVersion),
-      };
-      return { put: [buildPendingChange(generateUuid(), vehicle, update)] };
+      });
+      return mergeIntoRejectedChange([...changes, update], vehicle.id) ?? { put: [update] };
     });
-    await outbox.commitEdit((changes) => mergeIntoRejectedChange(changes, vehicle.id));
   }
 
   /** Sends the vehicle's pending changes and then the request, which is never queued. */
   async function changeStatus(vehicleId, action) {
-    if (!connectivity.isOnline()) {
-      throw new SyncError('offline', OFFLINE_MESSAGES[action]);
-    }
     try {
+      await connectivity.runWhileOnline(() => sendPendingChanges(vehicleId, action));
       await sendStatusChange(vehicleId, action);
     } catch (error) {
       throw error.code === 'offline' ? new SyncError('offline', OFFLINE_MESSAGES[action]) : error;
@@ -81,13 +78,18 @@ export function createVehicleActions({
     return views.getView(vehicleId);
   }
 
-  async function sendStatusChange(vehicleId, action) {
+  /** Only a publish waits for photos: a slow upload must not keep a sold vehicle on the website. */
+  async function sendPendingChanges(vehicleId, action) {
+    const selectChanges = action === 'publish' ? selectVehicleChanges : selectFieldChanges;
     await uploadQueue.waitUntilIdle();
-    await scheduler.flushVehicle(vehicleId);
+    await scheduler.flushChanges((changes) => selectChanges(changes, vehicleId));
     const [blockedChange] = selectFieldChanges(outbox.getChanges(), vehicleId);
     if (blockedChange && (action === 'publish' || blockedChange.type === 'create')) {
       throw new SyncError('unsynced_changes', UNSYNCED_MESSAGE);
     }
+  }
+
+  async function sendStatusChange(vehicleId, action) {
     const { appliedVersion, ...vehicle } = await changeVehicleStatus(client, vehicleId, action);
     versions.recordStep(vehicleId, appliedVersion - 1, appliedVersion);
     cache.storeVehicles([vehicle]);

@@ -7,15 +7,21 @@ import Card from '../../components/Card';
 import KeyValueRow from '../../components/KeyValueRow';
 import Notice from '../../components/Notice';
 import ScrollContainer from '../../components/ScrollContainer';
+import { STATUS_LABELS } from '../../constants/labels';
 import { formatFieldValue, getFieldLabel } from '../../constants/vehicleFields';
 import { validateResolution } from '../../sync/conflicts';
 import { formatCount } from '../../utils/numbers';
+import { isInStock } from '../../utils/vehicleText';
 import { describeConflictCause, describeFieldErrors } from './changeText';
 import FieldComparisonCard from './FieldComparisonCard';
 
-function describeTask({ isDuplicateVin, fields }) {
-  if (isDuplicateVin)
-    return 'Move your photos and edits to that vehicle. Your photos go after any that it has.';
+function describeMove({ status }) {
+  const task = 'Move your photos and edits to that vehicle. Your photos go after any that it has.';
+  return isInStock({ status }) ? task : `${task} You'll find it under ${STATUS_LABELS[status]}.`;
+}
+
+function describeTask({ isDuplicateVin, fields, theirVehicle }) {
+  if (isDuplicateVin) return describeMove(theirVehicle);
   return fields.length > 0
     ? 'Choose which value to keep for each field.'
     : 'You both entered the same values, so there is nothing to choose.';

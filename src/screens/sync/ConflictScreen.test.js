@@ -17,9 +17,9 @@ async function renderConflict({ myPatch, theirPatch }) {
   };
 }
 
-async function renderDuplicateVin() {
+async function renderDuplicateVin(theirFields) {
   const session = await createTestSession();
-  const { vin } = session.inventory.addVehicle(buildVehicle({ mileage: null }));
+  const { vin } = session.inventory.addVehicle(buildVehicle({ mileage: null, ...theirFields }));
   const vehicleId = await session.engine.vehicleActions.createDraft({
     locationId: 'location-1',
     vin,
@@ -86,6 +86,12 @@ test("moves a duplicate draft's edits to the existing vehicle", async () => {
   await pressButton('Move my work');
 
   await waitFor(() => expect(inventory.getVehicle('vehicle-1').mileage).toBe(500));
+});
+
+test('says where to find an existing vehicle that is out of stock', async () => {
+  await renderDuplicateVin({ status: 'sold' });
+
+  expect(screen.getByText(/You'll find it under Sold/)).toBeOnTheScreen();
 });
 
 test('discards a duplicate draft after confirmation', async () => {

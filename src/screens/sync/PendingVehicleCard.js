@@ -2,22 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
 import RemoteImage from '../../components/RemoteImage';
+import SyncStateBadge from '../../components/SyncStateBadge';
 import { radii, spacing } from '../../constants/theme';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { formatStockNumber, formatVehicleTitle } from '../../utils/vehicleText';
 import ChangeErrorNotice from './ChangeErrorNotice';
 import { describeConflictCause, summarizeChanges } from './changeText';
-
-const BADGES_BY_SYNC_STATE = {
-  queued: { label: 'Queued' },
-  conflict: { label: 'Conflict', tone: 'warning' },
-  failed: { label: 'Failed', tone: 'danger' },
-};
 
 /** `group` comes from usePendingChanges. Each handler but `onCompare` receives a change. */
 export default function PendingVehicleCard({ group, onCompare, onFix, onRetry, onDiscard }) {
@@ -42,7 +36,7 @@ export default function PendingVehicleCard({ group, onCompare, onFix, onRetry, o
             {!isCurrentLocation && ` · ${location?.name ?? 'A store you no longer belong to'}`}
           </AppText>
         </View>
-        <Badge {...BADGES_BY_SYNC_STATE[syncState]} />
+        <SyncStateBadge syncState={syncState} />
       </View>
 
       {summarizeChanges(changes.filter(({ error }) => !error)).map(

@@ -14,10 +14,10 @@ function describeNextStep({ isOnline, problemCount }) {
   return 'Keep Lotside open until they finish.';
 }
 
-export default function SyncProgressCard({ confirmedCount }) {
+export default function SyncProgressCard({ completedCount }) {
   const syncStatus = useSyncStatus();
-  const totalCount = confirmedCount + syncStatus.pendingCount;
-  const progressText = `${confirmedCount} of ${totalCount} sent`;
+  const totalCount = completedCount + syncStatus.pendingCount;
+  const progressText = `${completedCount} of ${totalCount} done`;
   return (
     <Card title={`${formatCount(syncStatus.pendingCount, 'change')} to send`}>
       <AppText variant="caption" color="textSecondary">
@@ -25,7 +25,7 @@ export default function SyncProgressCard({ confirmedCount }) {
       </AppText>
       <View>
         <ProgressBar
-          progress={confirmedCount / totalCount}
+          progress={completedCount / totalCount}
           aria-label={progressText}
           style={styles.progressBar}
         />

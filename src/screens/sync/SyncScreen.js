@@ -10,6 +10,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
+import { PRICING_FIELD_NAMES } from '../../constants/vehicleFields';
 import { useDiscardChange } from '../../hooks/useDiscardChange';
 import { usePendingChanges } from '../../hooks/usePendingChanges';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -18,22 +19,11 @@ import { formatCount } from '../../utils/numbers';
 import PendingVehicleCard from './PendingVehicleCard';
 import SyncProgressCard from './SyncProgressCard';
 
-const PRICING_FIELD_NAMES = [
-  'listPrice',
-  'msrp',
-  'dealerCost',
-  'specialPrice',
-  'specialStart',
-  'specialEnd',
-  'disclaimerIds',
-  'disclaimerText',
-];
-
 export default function SyncScreen({ navigation }) {
   const requestDiscard = useDiscardChange();
   const { showError } = useToast();
   const { isOnline, syncNow } = useSyncStatus();
-  const { groups, confirmedCount, mergeableCount, unreadableCount, ...actions } =
+  const { groups, completedCount, mergeableCount, unreadableCount, ...actions } =
     usePendingChanges();
 
   const showFailure = (error) => showError(error.message);
@@ -63,7 +53,7 @@ export default function SyncScreen({ navigation }) {
 
   const listHeader = (
     <ContentColumn>
-      <SyncProgressCard confirmedCount={confirmedCount} />
+      <SyncProgressCard completedCount={completedCount} />
       {mergeableCount > 0 && (
         <Card title={`${formatCount(mergeableCount, 'conflict')} with no overlap`}>
           <AppText variant="caption" color="textSecondary">
