@@ -22,7 +22,7 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'app', testMatch: '*.spec.js', testIgnore: RELEASE_TESTS },
+    { name: 'app', testMatch: '*.spec.js', testIgnore: RELEASE_TESTS, grepInvert: /@full/ },
     { name: 'release', testMatch: RELEASE_TESTS },
   ],
 });

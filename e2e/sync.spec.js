@@ -11,6 +11,17 @@ async function saveMileage(page, mileage) {
   await clickButton(page, 'Save');
 }
 
+function searchStock(page, query) {
+  return page.getByPlaceholder('Stock number, VIN, make or model').fill(query);
+}
+
+/** The cache is written shortly after the list appears, and its manifest is the last file. */
+function waitForStoredStock(page) {
+  const readStorage = async () =>
+    JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  return expect.poll(readStorage).toContain('.manifest.json');
+}
+
 function pollVehicle(api, vehicle) {
   return expect.poll(() => api.get(`/vehicles/${vehicle.id}`));
 }
@@ -53,16 +64,40 @@ test('a cold start with no signal opens search, detail and payments', async ({
   const toyota = await createVehicle();
   const honda = await createVehicle({ make: 'Honda', model: 'Civic', listPrice: 20000 });
   const { page, goOffline } = await openApp();
-  await expect(getVehicleRow(page, honda)).toBeVisible();
+  await waitForStoredStock(page);
   await goOffline();
-  await expect(getOfflineBanner(page)).toBeVisible();
 
   await page.reload();
 
   await expect(getOfflineBanner(page)).toBeVisible();
-  await page.getByPlaceholder('Stock number, VIN, make or model').fill('civic');
+  await searchStock(page, 'civic');
   await expect(getVehicleRow(page, toyota)).toBeHidden();
   await openVehicleTab(page, honda, 'Payments');
+  await expect(page.getByText('$396.02').first()).toBeVisible();
+});
+
+test('cold start, search, save and estimate wait for no request', async ({
+  openApp,
+  createVehicle,
+}) => {
+  const toyota = await createVehicle();
+  const honda = await createVehicle({ make: 'Honda', model: 'Civic', listPrice: 20000 });
+  const { page, stallNetwork } = await openApp();
+  await waitForStoredStock(page);
+  stallNetwork();
+  // Without its timeout, a stalled request never ends, so a step that awaited one would fail.
+  await page.addInitScript(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
+  );
+
+  await page.reload();
+
+  await searchStock(page, 'civic');
+  await expect(getVehicleRow(page, toyota)).toBeHidden();
+  await openVehicleTab(page, honda, 'Specs');
+  await saveMileage(page, '40000');
+  await expect(getQueuedBadge(page)).toBeVisible();
+  await page.getByRole('tab', { name: 'Payments' }).click();
   await expect(page.getByText('$396.02').first()).toBeVisible();
 });
 

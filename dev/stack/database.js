@@ -53,4 +53,5 @@ module.exports = {
   getDatabaseName,
   hasLocations,
   replaceDatabaseName,
+  runQuery,
 };

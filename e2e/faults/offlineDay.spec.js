@@ -1,12 +1,5 @@
-import { expect, generateVin, test } from '../support/fixtures';
-import { startSimulatedDevice } from './simulatedDevice';
-import {
-  expectDeviceToMatch,
-  listServerPhotoIds,
-  listServerStock,
-  pollFrequently,
-  renderSmallJpeg,
-} from './support';
+import { expect, generateUnusedVin, pollFrequently, test } from './fixtures';
+import { expectDeviceToMatchServer, listServedPhotoIds, listServerStock } from './invariants';
 
 const DRAFT_COUNT = 25;
 const PHOTOS_PER_DRAFT = 30;
@@ -16,7 +9,7 @@ async function recordVehicle(device, location) {
   const { vehicleActions, views } = device.getEngine();
   const vehicleId = await vehicleActions.createDraft({
     locationId: location.id,
-    vin: generateVin(),
+    vin: generateUnusedVin(),
   });
   const draft = views.getView(vehicleId);
   const photoIds = [];
@@ -32,9 +25,10 @@ async function recordVehicle(device, location) {
 test('25 drafts, 750 photos and 100 edits made with no signal survive repeated kills', async ({
   user,
   location,
+  startDevice,
 }) => {
   test.slow();
-  const device = await startSimulatedDevice({ user, jpeg: await renderSmallJpeg() });
+  const device = await startDevice(user);
   device.network.emit(false);
   const records = [];
   while (records.length < DRAFT_COUNT) {
@@ -58,9 +52,8 @@ test('25 drafts, 750 photos and 100 edits made with no signal survive repeated k
     Array(DRAFT_COUNT).fill({ version: 5, mileage: 200, listPrice: 19999.99, extColor: 'Red' }),
   );
   for (const { vehicleId, photoIds } of records) {
-    expect(await listServerPhotoIds(user.api, vehicleId)).toEqual(photoIds);
+    expect(await listServedPhotoIds(user.api, vehicleId)).toEqual(photoIds);
   }
-  expectDeviceToMatch(device, stock);
+  await expectDeviceToMatchServer(device, location);
   expect(await device.storage.fileStore.listFiles(`uploads/${user.id}`)).toEqual([]);
-  await device.kill();
 });

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { AxiosError, getAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
+import sharp from 'sharp';
 import { WebSocket } from 'ws';
 
 import { createSession } from '../../dev/demo/records';
@@ -14,6 +16,13 @@ import {
 
 const RETRY_DELAY_MS = 15;
 const sendHttpRequest = getAdapter('http');
+
+/** The JPEG is small, so that a run exercises sync and not the server's image processing. */
+function renderJpeg() {
+  return sharp({ create: { width: 64, height: 48, channels: 3, background: 'gray' } })
+    .jpeg()
+    .toBuffer();
+}
 
 /** Returns a copy of `store` that calls `beforeCall`, which may throw, ahead of each method. */
 function interceptCalls(store, beforeCall) {
@@ -32,9 +41,11 @@ function interceptCalls(store, beforeCall) {
  * After a kill, the launch can reach neither storage nor the network, so it saves nothing more.
  *
  * `device.getFault()` decides the fate of each request and event: 'none', 'dropRequest' or
- * 'dropResponse'. Every photo has the content of `jpeg`.
+ * 'dropResponse'. `device.writeStatuses` lists the HTTP status of each write that was sent, with 0
+ * for no response, and `device.eventTypes` the type of each socket message.
  */
-export async function startSimulatedDevice({ user, jpeg }) {
+export async function startSimulatedDevice(settings, user) {
+  const jpeg = await renderJpeg();
   const network = createStatusEmitter();
   const storage = {
     keyValueStore: createMemoryKeyValueStore(),
@@ -43,11 +54,20 @@ export async function startSimulatedDevice({ user, jpeg }) {
       toUploadPart: (_, name) => new File([jpeg], name, { type: 'image/jpeg' }),
     }),
   };
-  const device = { user, network, storage, receivedByteCount: 0, getFault: () => 'none' };
+  const device = {
+    user,
+    network,
+    storage,
+    writeStatuses: [],
+    eventTypes: [],
+    receivedByteCount: 0,
+    getFault: () => 'none',
+  };
   let launch;
 
   function createLaunch() {
     const current = { remainingStorageCalls: Infinity };
+    const httpAgent = new Agent({ keepAlive: true });
     const isKilled = () => current.remainingStorageCalls <= 0;
     const getFault = () => (isKilled() ? 'dropRequest' : device.getFault());
 
@@ -58,16 +78,31 @@ export async function startSimulatedDevice({ user, jpeg }) {
       current.remainingStorageCalls -= 1;
     }
 
+    function recordResponse({ method }, { status = 0, headers = '', data = '' } = {}) {
+      device.receivedByteCount += Buffer.byteLength(`${headers}${data}`);
+      if (method !== 'get' && method !== 'head') {
+        device.writeStatuses.push(status);
+      }
+    }
+
+    async function sendRequest(config) {
+      try {
+        const response = await sendHttpRequest({ ...config, httpAgent, proxy: false });
+        recordResponse(config, response);
+        return response;
+      } catch (error) {
+        recordResponse(config, error.response);
+        throw error;
+      }
+    }
+
     async function httpAdapter(config) {
       const fault = getFault();
-      const sendRequest = () => sendHttpRequest({ ...config, proxy: false });
       if (fault === 'none') {
-        const response = await sendRequest();
-        device.receivedByteCount += Buffer.byteLength(`${response.headers}${response.data}`);
-        return response;
+        return sendRequest(config);
       }
       if (fault === 'dropResponse') {
-        await Promise.allSettled([sendRequest()]);
+        await Promise.allSettled([sendRequest(config)]);
       }
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
@@ -78,12 +113,13 @@ export async function startSimulatedDevice({ user, jpeg }) {
           return super.emit(eventName, ...args);
         }
         device.receivedByteCount += args[0].length;
+        device.eventTypes.push(JSON.parse(args[0]).type);
         return getFault() === 'none' && super.emit(eventName, ...args);
       }
     }
 
     current.services = createServices({
-      apiUrl: process.env.PUBLIC_URL,
+      apiUrl: settings.PUBLIC_URL,
       httpAdapter,
       createSocket: (url) => new LossySocket(url),
       getRetryDelay: () => RETRY_DELAY_MS,
@@ -126,7 +162,7 @@ export async function startSimulatedDevice({ user, jpeg }) {
       await launch.services.start();
     }
     if (!user.token) {
-      Object.assign(user, await createSession(process.env, user));
+      Object.assign(user, await createSession(settings, user));
       await expect(() => launch.services.session.startSession(user.token)).toPass({
         intervals: [0],
       });

@@ -63,7 +63,7 @@ function setAirplaneMode(page, isEnabled) {
  */
 export async function openDevice(sharedBrowser, previewUrl, options) {
   const { user, cameraVideoPath, hasRealCamera, hasRealPasskeys, ...contextOptions } = options;
-  const proxy = await startNetworkProxy(Number(process.env.SERVER_PORT));
+  const proxy = await startNetworkProxy(() => Number(process.env.SERVER_PORT));
   const cameraBrowser = cameraVideoPath ? await launchBrowserWithCamera(cameraVideoPath) : null;
   const context = await (cameraBrowser ?? sharedBrowser).newContext({
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -56,22 +56,25 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  createLocation: ({}, use) =>
-    use((details) => records.createLocation(process.env, { ...DEFAULT_LOCATION, ...details })),
+  /** The settings of the server on which the fixtures below create their records. */
+  settings: ({}, use) => use(process.env),
+
+  createLocation: ({ settings }, use) =>
+    use((details) => records.createLocation(settings, { ...DEFAULT_LOCATION, ...details })),
 
   location: async ({ createLocation }, use) => use(await createLocation()),
 
   /** Resolves to `{id, email, displayName, password, token, api}`. */
-  createUser: ({ location }, use) =>
+  createUser: ({ settings, location }, use) =>
     use(async ({ role = 'admin', passkeyPromptDismissed = true, ...overrides } = {}) => {
-      const user = await records.createUser(process.env, {
+      const user = await records.createUser(settings, {
         email: `${role}.${randomUUID().slice(0, 8)}@example.com`,
         displayName: DISPLAY_NAMES_BY_ROLE[role],
         password: 'end-to-end-password',
         memberships: [{ location, role }],
         ...overrides,
       });
-      const session = await records.createSession(process.env, user);
+      const session = await records.createSession(settings, user);
       await session.api.patch('/me', { passkeyPromptDismissed });
       return { ...user, ...session };
     }),

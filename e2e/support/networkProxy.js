@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import net from 'node:net';
 
 /**
- * Starts a TCP proxy that carries all of one device's requests, sockets and images to the server
- * on loopback port `serverPort`. In mode 'offline' it resets every connection. In mode 'stalled'
- * it keeps connections open and discards their data.
+ * Starts a TCP proxy that forwards each new connection to the loopback port `getServerPort()`. In
+ * mode 'offline' it resets every connection. In mode 'stalled' it keeps connections open and
+ * discards their data.
  */
-export async function startNetworkProxy(serverPort) {
+export async function startNetworkProxy(getServerPort) {
   const sockets = new Set();
   let mode = 'online';
 
@@ -32,7 +32,7 @@ export async function startNetworkProxy(serverPort) {
       client.destroy();
       return;
     }
-    const upstream = net.connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
+    const upstream = net.connect({ host: '127.0.0.1', port: getServerPort(), noDelay: true });
     forwardData(client, upstream);
     forwardData(upstream, client);
   });
