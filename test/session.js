@@ -9,7 +9,7 @@ import { createFakeApi } from './fakeApi';
 import { createFakeDevice } from './fakeDevice';
 import { serveInventory } from './fakeInventory';
 
-export const TEST_API_URL = 'https://lotside.example.com';
+const TEST_API_URL = 'https://lotside.example.com';
 
 const runningServices = [];
 

@@ -19,8 +19,7 @@ export const photoLibrary = {
         quality: 1,
       }),
     );
-    // The fallback picker of older Android versions ignores selectionLimit.
-    return getPhotos(result).slice(0, limit);
+    return getPhotos(result);
   },
 
   /** Resolves to the selection that was made while Android had destroyed the app's activity. */
