@@ -4,6 +4,7 @@ import { radii, sizes, spacing } from '../constants/theme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { toggleValue } from '../utils/selection';
 import AppText from './AppText';
+import Icon from './Icon';
 import PressableOpacity from './PressableOpacity';
 
 /**
@@ -44,6 +45,7 @@ export default function ChoiceChips({
                 isSelected && styles.selectedChip,
               ]}
             >
+              {multiple && isSelected && <Icon name="check" size={16} color="onAccentSurface" />}
               <AppText variant="label" color={isSelected ? 'onAccentSurface' : 'text'}>
                 {option.label}
               </AppText>
@@ -77,7 +79,10 @@ const createStyles = (colors) =>
     target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
     fittedTarget: { flexGrow: 1 },
     chip: {
+      flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
       backgroundColor: colors.surface,
       borderColor: colors.border,
       borderRadius: radii.pill,

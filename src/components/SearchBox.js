@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { fonts, radii, sizes, spacing, typography } from '../constants/theme';
@@ -8,14 +9,17 @@ import Icon from './Icon';
 export default function SearchBox({ value, onChangeText, label = 'Search', style, ...inputProps }) {
   const colors = useColors();
   const styles = useThemedStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.box, style]}>
+    <View style={[styles.box, isFocused && styles.focusedBox, style]}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
         aria-label={label}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
@@ -43,9 +47,12 @@ const createStyles = (colors) =>
       borderWidth: 1,
       paddingLeft: spacing.sm + spacing.xs,
     },
+    focusedBox: { borderColor: colors.text },
     input: {
       flex: 1,
       minWidth: 0,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.sm,
       color: colors.text,

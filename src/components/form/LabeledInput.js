@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useColors, useThemedStyles } from '../../hooks/useThemedStyles';
 import FieldMessage from './FieldMessage';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -32,6 +32,7 @@ export default function LabeledInput({
   style,
   ...inputProps
 }) {
+  const colors = useColors();
   const styles = useThemedStyles(createStyles);
   return (
     <View style={style}>
@@ -41,6 +42,9 @@ export default function LabeledInput({
         accessibilityLabel={label}
         accessibilityHint={errorMessage ?? hint}
         error={Boolean(errorMessage)}
+        // The accent is red, and would make a focused field look refused.
+        activeOutlineColor={colors.text}
+        selectionColor={colors.inputBorder}
         maxFontSizeMultiplier={2}
         style={styles.input}
         contentStyle={type === 'multiline' ? styles.multilineContent : styles.content}
