@@ -7,11 +7,12 @@ import Icon from './Icon';
 
 /**
  * Shows the image at `url`, a media URL of the API or a local file URI, from the disk cache when it
- * can. `placeholderIcon` shows until it loads, and when `url` is null. `style` sets the size.
+ * can. `placeholderUrl` or `placeholderIcon` shows until it loads. `style` sets the size.
  */
 export default function RemoteImage({
   url,
   label,
+  placeholderUrl,
   placeholderIcon = 'image-outline',
   style,
   children,
@@ -24,6 +25,8 @@ export default function RemoteImage({
       {url ? (
         <Image
           source={{ uri: getMediaUrl(url) }}
+          placeholder={placeholderUrl && { uri: getMediaUrl(placeholderUrl) }}
+          placeholderContentFit="cover"
           recyclingKey={url}
           cachePolicy="memory-disk"
           accessible={Boolean(label)}

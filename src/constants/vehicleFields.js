@@ -6,7 +6,7 @@ import { hasValue } from '../utils/values';
 export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_LONG_TEXT_LENGTH = 10_000;
 
-export const CONDITION_LABELS = { new: 'New', used: 'Used', certified: 'Certified' };
+const CONDITION_LABELS = { new: 'New', used: 'Used', certified: 'Certified' };
 
 export const CONDITION_OPTIONS = Object.entries(CONDITION_LABELS).map(([value, label]) => ({
   value,
@@ -36,8 +36,8 @@ export const VEHICLE_FIELDS = {
   msrp: { label: 'MSRP', type: 'money' },
   dealerCost: { label: 'Dealer cost', type: 'money' },
   specialPrice: { label: 'Special price', type: 'money' },
-  specialStart: { label: 'Special starts', type: 'date' },
-  specialEnd: { label: 'Special ends', type: 'date' },
+  specialStart: { label: 'Special start', type: 'date' },
+  specialEnd: { label: 'Special end', type: 'date' },
   disclaimerIds: { label: 'Disclaimers', type: 'disclaimers' },
   disclaimerText: { label: 'Disclaimer text', type: 'longText' },
   description: { label: 'Description', type: 'longText' },

@@ -1,17 +1,38 @@
 import { buildActivityEntry } from '../../test/activityBuilder';
 import { buildDisclaimer, buildLocation } from '../../test/builders';
-import { buildActivityRows, describeAction, describeFieldChange } from './activity';
+import { buildActivityRows, describeActivityRow } from './activity';
+
+function getEditLines(changes) {
+  const location = buildLocation({
+    disclaimers: [
+      buildDisclaimer({ id: 'tax', title: 'Tax' }),
+      buildDisclaimer({ id: 'credit', title: 'Credit' }),
+    ],
+  });
+  return describeActivityRow({ action: 'updated', changes }, location).lines;
+}
 
 test.each([
   ['listPrice', 27450, 26900, 'List price $27,450 → $26,900'],
   ['mileage', null, 0, 'Mileage set to 0 mi'],
   ['specialPrice', 24000, null, 'Special price removed'],
   ['description', 'One owner.', 'One owner, new tires.', 'Description edited'],
-  ['disclaimerIds', [], ['disclaimer-1'], 'Disclaimers set to Dealer financing'],
+  ['disclaimerIds', ['tax'], ['tax', 'credit'], 'Disclaimer added: Credit'],
+  ['disclaimerIds', ['tax'], [], 'Disclaimer removed: Tax'],
 ])('describes %s from %j to %j', (fieldName, oldValue, newValue, expected) => {
-  const location = buildLocation({ disclaimers: [buildDisclaimer()] });
+  expect(getEditLines([{ fieldName, oldValue, newValue }])).toEqual([expected]);
+});
 
-  expect(describeFieldChange({ fieldName, oldValue, newValue }, location)).toBe(expected);
+test('lists the changes of an edit in the order of the forms', () => {
+  const changes = [
+    { fieldName: 'specialEnd', oldValue: null, newValue: '2027-01-31' },
+    { fieldName: 'specialPrice', oldValue: null, newValue: 24000 },
+  ];
+
+  expect(getEditLines(changes)).toEqual([
+    'Special price set to $24,000',
+    'Special end set to Jan 31, 2027',
+  ]);
 });
 
 test('groups consecutive photo uploads by one user on one vehicle', () => {
@@ -22,7 +43,7 @@ test('groups consecutive photo uploads by one user on one vehicle', () => {
     { actorName: 'Dealer Admin', vehicleId: 'vehicle-2' },
   ].map((overrides) => buildActivityEntry({ action: 'photo_added', ...overrides }));
 
-  const actualTexts = buildActivityRows(entries).map((row) => describeAction(row).text);
+  const actualTexts = buildActivityRows(entries).flatMap((row) => describeActivityRow(row).lines);
 
   expect(actualTexts).toEqual(['Added 2 photos', 'Added 1 photo', 'Added 1 photo']);
 });

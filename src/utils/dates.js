@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -23,7 +23,8 @@ export function getLocalDate(timezone, instant = new Date()) {
 
 /** Returns the number of days from `startDate` to `endDate`; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // `Date.parse` reads a calendar date as UTC, which has no daylight saving time.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Returns 0 for a future `stockDate`, and for a queued draft that has none yet. */

@@ -11,8 +11,8 @@ function getListablePhotos(photos) {
 }
 
 /** A failed upload never reaches the listing, so it is not primary even in the first position. */
-export function getPrimaryPhotoId(photos) {
-  return getListablePhotos(photos)[0]?.id ?? null;
+export function getPrimaryPhoto(photos) {
+  return getListablePhotos(photos)[0] ?? null;
 }
 
 /** A waiting upload counts as a remaining photo, because it is sent before a later delete. */

@@ -4,7 +4,7 @@ import { buildPhoto } from '../../test/builders';
 import {
   countUnsentPhotos,
   getMovedPhotoIds,
-  getPrimaryPhotoId,
+  getPrimaryPhoto,
   isLastListablePhoto,
 } from './photos';
 
@@ -28,7 +28,7 @@ test('a move puts one photo at toIndex and keeps the order of the others', () =>
 });
 
 test('a failed upload in the first position is not primary', () => {
-  expect(getPrimaryPhotoId([failedPhoto, uploadedPhoto])).toBe('uploaded');
+  expect(getPrimaryPhoto([failedPhoto, uploadedPhoto]).id).toBe('uploaded');
 });
 
 test('a failed upload does not replace the last listable photo', () => {

@@ -3,7 +3,7 @@ import { getEffectivePrice, isSpecialActive } from './pricing';
 import { isPublishable } from './publishing';
 import { hasValue } from './values';
 
-const AGED_STOCK_DAYS = 60;
+export const AGED_STOCK_DAYS = 60;
 const WEEK_DAYS = 7;
 
 function isSpecialEndingThisWeek(vehicle, localDate) {

@@ -8,16 +8,13 @@ import ContentColumn from '../../components/ContentColumn';
 import ToneIcon from '../../components/ToneIcon';
 import { spacing } from '../../constants/theme';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
-import { describeAction, describeFieldChange } from '../../utils/activity';
+import { describeActivityRow } from '../../utils/activity';
 
 export default function ActivityListItem({ row, showsVehicle }) {
   const navigation = useNavigation();
   const { location } = useCurrentLocation();
-  const { icon, tone, text } = describeAction(row);
-  const lines =
-    row.action === 'updated'
-      ? row.changes.map((change) => describeFieldChange(change, location))
-      : [text];
+  const { icon, tone, lines } = describeActivityRow(row, location);
+  const details = [showsVehicle && row.stockNumber, row.actorName, format(row.createdAt, 'h:mm a')];
 
   function handlePress() {
     navigation.navigate('VehicleDetail', { vehicleId: row.vehicleId });
@@ -33,16 +30,14 @@ export default function ActivityListItem({ row, showsVehicle }) {
       <Card onPress={showsVehicle ? handlePress : undefined} style={styles.card}>
         <ToneIcon name={icon} tone={tone} />
         <View style={styles.text}>
-          {showsVehicle && (
-            <AppText variant="label">
-              {row.vehicleTitle} · {row.stockNumber}
-            </AppText>
-          )}
+          {showsVehicle && <AppText variant="bodyStrong">{row.vehicleTitle}</AppText>}
           {lines.map((line) => (
-            <AppText key={line}>{line}</AppText>
+            <AppText key={line} variant={showsVehicle ? 'caption' : 'label'}>
+              {line}
+            </AppText>
           ))}
-          <AppText variant="caption" color="textSecondary">
-            {row.actorName} · {format(row.createdAt, 'h:mm a')}
+          <AppText variant="small" color="textSecondary">
+            {details.filter(Boolean).join(' · ')}
           </AppText>
         </View>
       </Card>

@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   tabletCards: { flexDirection: 'row', gap: spacing.sm },
   wideCard: { flex: 1 },
+  // As wide as the column of tiles above it.
   narrowCard: { width: '32.7%' },
 });

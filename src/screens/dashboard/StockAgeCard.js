@@ -5,16 +5,19 @@ import { BarChart } from 'react-native-gifted-charts';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { radii, spacing, typography } from '../../constants/theme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useColors } from '../../hooks/useThemedStyles';
 import { formatCount, formatInteger } from '../../utils/numbers';
 import { countVehiclesByAge } from '../../utils/stockSummary';
 
-const CHART_HEIGHT = 180;
+const PHONE_CHART_HEIGHT = 160;
+const TABLET_CHART_HEIGHT = 280;
 // Leaves room above the tallest bar for its count.
 const SCALE_MARGIN_FACTOR = 1.2;
 
 export default function StockAgeCard({ vehicles, localDate, style }) {
   const colors = useColors();
+  const { isTablet } = useBreakpoint();
   const [width, setWidth] = useState(0);
   const ranges = countVehiclesByAge(vehicles, localDate);
   const bars = ranges.map(({ label, count, isAged }) => ({
@@ -42,7 +45,7 @@ export default function StockAgeCard({ vehicles, localDate, style }) {
           <BarChart
             data={bars}
             width={width}
-            height={CHART_HEIGHT}
+            height={isTablet ? TABLET_CHART_HEIGHT : PHONE_CHART_HEIGHT}
             maxValue={Math.max(...ranges.map(({ count }) => count)) * SCALE_MARGIN_FACTOR}
             barWidth={width / bars.length - spacing.md}
             spacing={spacing.md}

@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
-import { getPrimaryPhotoId } from '../../utils/photos';
+import { getPrimaryPhoto } from '../../utils/photos';
 import PhotoTile from './PhotoTile';
 
 const MIN_COLUMN_COUNT = 3;
@@ -23,7 +23,7 @@ export default function PhotoGrid({
   const { haptics } = useDevice();
   const [width, setWidth] = useState(0);
   const [gridKey, remountGrid] = useReducer((key) => key + 1, 0);
-  const primaryPhotoId = hasAllPhotos ? getPrimaryPhotoId(photos) : null;
+  const primaryPhotoId = hasAllPhotos ? getPrimaryPhoto(photos)?.id : null;
 
   // On iOS the grid's gestures can stop responding after its screen is reattached.
   useEffect(() => navigation.addListener('focus', remountGrid), [navigation]);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import MediaScreen from '../../components/MediaScreen';
 import { usePhotoActions } from '../../hooks/usePhotoActions';
 import { usePhotos } from '../../hooks/usePhotos';
-import { getMovedPhotoIds, getPrimaryPhotoId } from '../../utils/photos';
+import { getMovedPhotoIds, getPrimaryPhoto } from '../../utils/photos';
 import PhotoPager from './PhotoPager';
 import ThumbnailStrip from './ThumbnailStrip';
 import ViewerAction from './ViewerAction';
@@ -51,7 +51,7 @@ export default function PhotoViewerScreen({ route }) {
     saveOrder(getMovedPhotoIds(photos, index, toIndex));
   }
 
-  const isPrimary = hasAllPhotos && photo.id === getPrimaryPhotoId(photos);
+  const isPrimary = hasAllPhotos && photo === getPrimaryPhoto(photos);
   const canMoveEarlier = hasAllPhotos && index > 0;
   const canMoveLater = hasAllPhotos && index < photos.length - 1;
   return (

@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppButton from '../../components/AppButton';
@@ -10,32 +8,15 @@ import RemoteImage from '../../components/RemoteImage';
 import StatusBadge from '../../components/StatusBadge';
 import { PHOTO_ASPECT_RATIO } from '../../constants/photos';
 import { radii, spacing } from '../../constants/theme';
-import { useToast } from '../../hooks/useToast';
-import { useVehicleActions } from '../../hooks/useVehicleActions';
 import { formatVehicleName, formatVehicleSubtitle, isInStock } from '../../utils/vehicleText';
 import { useOpenVehicle } from './useOpenVehicle';
+import { useRestock } from './useRestock';
 
 /** Offers to open the vehicle that has the scanned VIN, or to restock one that had left the lot. */
 export default function ExistingVehicleSheet({ vehicle, onDismiss }) {
   const openVehicle = useOpenVehicle();
-  const toast = useToast();
-  const { changeStatus } = useVehicleActions();
+  const { isPending, error, restockVehicle } = useRestock(vehicle);
   const isReturning = !isInStock(vehicle);
-  // A sold vehicle reaches Draft through Archived. A retry resumes after the step that succeeded.
-  const isArchivedRef = useRef(vehicle.status === 'archived');
-
-  const restock = useMutation({
-    mutationFn: async () => {
-      if (!isArchivedRef.current) await changeStatus(vehicle.id, 'archive');
-      isArchivedRef.current = true;
-      await changeStatus(vehicle.id, 'restore');
-    },
-  });
-
-  function handleRestocked() {
-    toast.showInfo('Back in stock. Update the mileage, price and photos.');
-    openVehicle(vehicle.id, 'specs');
-  }
 
   return (
     <BottomSheet
@@ -68,12 +49,12 @@ export default function ExistingVehicleSheet({ vehicle, onDismiss }) {
             variant="outlined"
             icon="restore"
             label="Restock as a draft"
-            loading={restock.isPending}
-            onPress={() => restock.mutate(undefined, { onSuccess: handleRestocked })}
+            loading={isPending}
+            onPress={restockVehicle}
           />
         </>
       )}
-      {restock.error && <Notice tone="danger" message={restock.error.message} />}
+      {error && <Notice tone="danger" message={error.message} />}
     </BottomSheet>
   );
 }

@@ -58,8 +58,8 @@ describe('a special', () => {
 
   test('is refused when it ends before it starts', async () => {
     await renderPricing();
-    await pickDate('Special starts', '2027-03-02');
-    await pickDate('Special ends', '2027-03-01');
+    await pickDate('Special start', '2027-03-02');
+    await pickDate('Special end', '2027-03-01');
 
     await pressButton('Save');
 
@@ -69,7 +69,7 @@ describe('a special', () => {
   test('is saved with its end date and a picked disclaimer', async () => {
     const { getSentPatches } = await renderPricing();
     await enterText('Special price', '$24,000');
-    await pickDate('Special ends', '2027-03-31');
+    await pickDate('Special end', '2027-03-31');
     await toggleDisclaimer(/Dealer financing/);
 
     await pressButton('Save');

@@ -9,13 +9,14 @@ import { radii, spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotos } from '../../hooks/usePhotos';
 import { formatCount } from '../../utils/numbers';
+import { getPrimaryPhoto } from '../../utils/photos';
 
 export default function PrimaryPhoto({ vehicle, onPress, style }) {
   const { photos } = usePhotos(vehicle.id);
   const isOnline = useIsOnline();
   const hasPhotos = vehicle.photoCount > 0;
   // Offline, only the thumbnail is likely to be in the image cache, because the list loaded it.
-  const url = (isOnline && photos[0]?.url) || vehicle.thumbnailUrl;
+  const url = (isOnline && getPrimaryPhoto(photos)?.url) || vehicle.thumbnailUrl;
 
   return (
     <PressableOpacity
@@ -25,6 +26,7 @@ export default function PrimaryPhoto({ vehicle, onPress, style }) {
     >
       <RemoteImage
         url={url}
+        placeholderUrl={vehicle.thumbnailUrl}
         placeholderIcon={hasPhotos ? 'image-outline' : 'camera-plus-outline'}
         style={[styles.frame, hasPhotos ? styles.photo : styles.placeholder]}
       >
