@@ -71,6 +71,6 @@ const createStyles = (colors) =>
       minHeight: sizes.touchTarget + spacing.md,
       paddingHorizontal: spacing.xs,
     },
-    title: { flex: 1, paddingHorizontal: spacing.xs },
+    title: { flex: 1, padding: spacing.xs },
     leadingTitle: { marginLeft: spacing.sm },
   });

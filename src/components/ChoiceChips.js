@@ -76,7 +76,12 @@ const createStyles = (colors) =>
     scrollContent: { flexGrow: 1 },
     fittedRow: { flexGrow: 1, flexDirection: 'row', columnGap: spacing.xs },
     wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-    target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+    target: {
+      minHeight: sizes.touchTarget,
+      minWidth: sizes.touchTarget,
+      justifyContent: 'center',
+      paddingVertical: spacing.xs,
+    },
     fittedTarget: { flexGrow: 1 },
     chip: {
       flexDirection: 'row',

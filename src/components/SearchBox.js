@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { fonts, radii, sizes, spacing, typography } from '../constants/theme';
+import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../constants/theme';
 import { useColors, useThemedStyles } from '../hooks/useThemedStyles';
 import AppIconButton from './AppIconButton';
 import Icon from './Icon';
@@ -24,6 +24,7 @@ export default function SearchBox({ value, onChangeText, label = 'Search', style
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         autoCapitalize="none"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}

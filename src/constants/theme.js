@@ -20,6 +20,9 @@ export const fonts = {
   bold: 'Inter_700Bold',
 };
 
+/** Text follows the system's size up to 200%. Beyond that, single words outgrow a phone. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
   headline: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },

@@ -20,9 +20,9 @@ export function formatStockNumber(vehicle) {
   return vehicle.stockNumber ? `Stock ${vehicle.stockNumber}` : 'No stock number yet';
 }
 
-/** Returns "Lariat · Stock U1041", the line under `formatVehicleName`. */
+/** Returns "Stock U1041 · Lariat", the line under `formatVehicleName`. */
 export function formatVehicleSubtitle(vehicle) {
-  return [vehicle.trim, formatStockNumber(vehicle)].filter(hasValue).join(' · ');
+  return [formatStockNumber(vehicle), vehicle.trim].filter(hasValue).join(' · ');
 }
 
 export function isInStock(vehicle) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { MAX_FONT_SCALE } from '../../constants/theme';
 import { useColors, useThemedStyles } from '../../hooks/useThemedStyles';
 import FieldMessage from './FieldMessage';
 
@@ -45,7 +46,7 @@ export default function LabeledInput({
         // The accent is red, and would make a focused field look refused.
         activeOutlineColor={colors.text}
         selectionColor={colors.inputBorder}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
         contentStyle={type === 'multiline' ? styles.multilineContent : styles.content}
         {...INPUT_PROPS_BY_TYPE[type]}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ToneIcon from '../../components/ToneIcon';
-import { spacing } from '../../constants/theme';
+import { MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { formatCount, formatInteger } from '../../utils/numbers';
 import { filterVehicles, VEHICLE_FILTERS } from '../../utils/vehicleFilters';
@@ -18,9 +18,12 @@ const TILES = [
   { filter: 'specialsEnding', icon: 'sale-outline', tone: 'warning' },
 ];
 
+const MIN_TILE_WIDTH = 110;
+
 export default function FilterTiles({ vehicles, localDate }) {
   const navigation = useNavigation();
   const { isTablet } = useBreakpoint();
+  const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.grid}>
       {TILES.map(({ filter, icon, tone }) => {
@@ -31,7 +34,7 @@ export default function FilterTiles({ vehicles, localDate }) {
             key={filter}
             aria-label={`${label}, ${formatCount(count, 'vehicle')}`}
             onPress={() => navigation.navigate('Inventory', { filter })}
-            style={[styles.tile, isTablet && styles.tabletTile]}
+            style={[styles.tile, isTablet && styles.tabletTile, { minWidth }]}
           >
             <View style={styles.countRow}>
               <AppText variant="display" maxFontSizeMultiplier={1.3}>
@@ -51,7 +54,18 @@ export default function FilterTiles({ vehicles, localDate }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: spacing.xs,
+    paddingRight: spacing.sm + spacing.xs,
+    paddingVertical: spacing.sm + spacing.xs,
+  },
   tabletTile: { flexBasis: '30%' },
-  countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  countRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

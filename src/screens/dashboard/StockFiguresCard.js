@@ -12,6 +12,8 @@ import { sumVehicleField } from '../../utils/stockSummary';
 
 function buildValueFigure(label, vehicles, fieldName) {
   const { total, vehicleCount } = sumVehicleField(vehicles, fieldName);
+  if (vehicleCount === 0)
+    return { label, value: '—', note: "Set it on each vehicle's Pricing tab" };
   return {
     label,
     value: formatMoney(total),
@@ -30,7 +32,8 @@ function buildPublishTimeFigure({ data, error }) {
   }
   return {
     label,
-    value: formatCount(data.medianDaysToPublish, 'day'),
+    value:
+      data.medianDaysToPublish === 0 ? 'Same day' : formatCount(data.medianDaysToPublish, 'day'),
     note: 'Median of the last 90 days',
   };
 }

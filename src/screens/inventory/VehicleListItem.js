@@ -50,7 +50,7 @@ function VehicleListItem({ vehicle, localDate, isSelected, onPress }) {
         <PhotoCountBadge photoCount={vehicle.photoCount} />
       </RemoteImage>
       <View style={styles.details}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {formatVehicleName(vehicle)} <AppText color="textSecondary">{vehicle.trim}</AppText>
         </AppText>
         <AppText variant="caption" color="textSecondary">

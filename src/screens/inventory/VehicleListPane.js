@@ -80,6 +80,7 @@ export default function VehicleListPane({
         icon="barcode-scan"
         label="Scan VIN"
         color={fixedColors.onBrand}
+        labelMaxFontSizeMultiplier={1.4}
         theme={SCAN_BUTTON_THEME}
         onPress={onScan}
         style={styles.scanButton}
