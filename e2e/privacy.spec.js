@@ -18,7 +18,7 @@ test('the app contacts only its own server, from launch to a photo upload', asyn
   const upload = page.waitForResponse(
     (response) => response.url().endsWith('/photos') && response.status() === 201,
   );
-  await clickButton(page, 'Take photo');
+  await clickButton(page, 'Shutter');
   await upload;
 
   const remoteUrls = urls.filter((url) => /^(http|ws)/.test(url) && !url.startsWith(previewUrl));
