@@ -61,7 +61,7 @@ func applyPatch(fields api.VehicleFields, patch api.VehiclePatch) (api.VehicleFi
 func NormalizeFields(fields api.VehicleFields) api.VehicleFields {
 	values := reflect.ValueOf(&fields).Elem()
 	for index := range fieldNames {
-		if text, isText := values.Field(index).Addr().Interface().(**string); isText {
+		if text, isText := reflect.TypeAssert[**string](values.Field(index).Addr()); isText {
 			*text = trimText(*text)
 		}
 	}

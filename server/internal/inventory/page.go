@@ -13,6 +13,7 @@ import (
 	"lotside/internal/api"
 	"lotside/internal/apperror"
 	"lotside/internal/calendar"
+	"lotside/internal/database"
 )
 
 const (
@@ -67,20 +68,26 @@ func FindPage(query *gorm.DB, request PageRequest) (vehicles []api.Vehicle, next
 		query = query.Where(condition, cursor.getSortKey(sort), cursor.CreatedAt, cursor.ID)
 	}
 	query = query.Order(fmt.Sprintf("%s %[2]s, created_at %[2]s, id %[2]s", order.expression, order.direction))
-	return findRows(query, request.Limit, encodeVehicleCursor)
+	return findVehiclePage(query, request.Limit, encodeVehicleCursor)
 }
 
-// findRows reads one row more than limit, to learn whether another page follows.
-func findRows[Row any](query *gorm.DB, limit *int, encodeCursor func(Row) string) ([]Row, *string, error) {
+// findVehiclePage reads one row more than limit, to learn whether another page follows.
+func findVehiclePage(query *gorm.DB, limit *int, encodeCursor func(api.Vehicle) string) ([]api.Vehicle, *string, error) {
 	pageSize := getValueOr(limit, defaultPageSize)
-	rows := make([]Row, 0, pageSize+1)
-	if err := query.Limit(pageSize + 1).Find(&rows).Error; err != nil {
-		return nil, nil, fmt.Errorf("load page of %T: %w", rows, err)
+	vehicles, err := database.FindRows[api.Vehicle](query, pageSize+1)
+	if err != nil {
+		return nil, nil, fmt.Errorf("load page of vehicles: %w", err)
 	}
+	vehicles, nextCursor := truncatePage(vehicles, pageSize, encodeCursor)
+	return vehicles, nextCursor, nil
+}
+
+// truncatePage returns the first pageSize rows, and a cursor if more follow.
+func truncatePage[Row any](rows []Row, pageSize int, encodeCursor func(Row) string) ([]Row, *string) {
 	if len(rows) <= pageSize {
-		return rows, nil, nil
+		return rows, nil
 	}
-	return rows[:pageSize], new(encodeCursor(rows[pageSize-1])), nil
+	return rows[:pageSize], new(encodeCursor(rows[pageSize-1]))
 }
 
 func (cursor vehicleCursor) getSortKey(sort api.VehicleSort) any {

@@ -51,7 +51,7 @@ func (service *Service) ListChanges(ctx context.Context, actor access.Actor, loc
 			return nil, nil, err
 		}
 		query = query.Where("change_sequence > ?", afterSequence).Order("change_sequence")
-		return findRows(query, params.Limit, func(vehicle api.Vehicle) string { return formatSequence(vehicle.ChangeSequence) })
+		return findVehiclePage(query, params.Limit, func(vehicle api.Vehicle) string { return formatSequence(vehicle.ChangeSequence) })
 	})
 }
 

@@ -59,10 +59,12 @@ func findActivityPage(query *gorm.DB, role api.Role, limit *int, cursor string) 
 	if !access.CanSeeDealerCost(role) {
 		query = query.Where("NOT is_restricted")
 	}
-	entries, nextCursor, err := findRows(query, limit, func(entry historyEntry) string { return formatSequence(entry.ChangeSequence) })
-	if err != nil {
-		return api.ActivityPage{}, err
+	pageSize := getValueOr(limit, defaultPageSize)
+	var entries []historyEntry
+	if err := query.Limit(pageSize + 1).Find(&entries).Error; err != nil {
+		return api.ActivityPage{}, fmt.Errorf("load page of history entries: %w", err)
 	}
+	entries, nextCursor := truncatePage(entries, pageSize, func(entry historyEntry) string { return formatSequence(entry.ChangeSequence) })
 
 	page := api.ActivityPage{Items: make([]api.ActivityEntry, len(entries)), NextCursor: nextCursor}
 	for index, entry := range entries {

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"reflect"
+	"strconv"
 
 	"github.com/shopspring/decimal"
 )
@@ -49,9 +50,9 @@ func (cents Cents) String() string {
 	return decimal.New(int64(cents), -2).StringFixed(2)
 }
 
-// MarshalJSON implements json.Marshaler.
+// MarshalJSON implements json.Marshaler. The text is exact up to 15 digits, far above any price.
 func (cents Cents) MarshalJSON() ([]byte, error) {
-	return []byte(decimal.New(int64(cents), -2).String()), nil
+	return strconv.AppendFloat(nil, float64(cents)/100, 'f', -1, 64), nil
 }
 
 // UnmarshalJSON implements json.Unmarshaler. Its error is an UnmarshalTypeError, the only kind to

@@ -32,8 +32,8 @@ func TestParseDollarsRejectsInvalidText(t *testing.T) {
 }
 
 func TestCentsEncodeAsDollars(t *testing.T) {
-	actual, err := json.Marshal([]Cents{2500000, 13107201, 1990, 5, -7, 0})
+	actual, err := json.Marshal([]Cents{2500000, 13107201, 1990, 5, -7, 0, 999999999})
 
 	require.NoError(t, err)
-	require.Equal(t, "[25000,131072.01,19.9,0.05,-0.07,0]", string(actual))
+	require.Equal(t, "[25000,131072.01,19.9,0.05,-0.07,0,9999999.99]", string(actual))
 }

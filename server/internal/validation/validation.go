@@ -76,7 +76,7 @@ func GetJSONName(field reflect.StructField) string {
 
 // isEnumMember calls the Valid method that oapi-codegen generates for each enum.
 func isEnumMember(level validator.FieldLevel) bool {
-	enum, ok := level.Field().Interface().(interface{ Valid() bool })
+	enum, ok := reflect.TypeAssert[interface{ Valid() bool }](level.Field())
 	return ok && enum.Valid()
 }
 
