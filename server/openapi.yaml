@@ -1190,6 +1190,7 @@ components:
         415 wrong media type, 422 rule broken, 429 too many requests, 5xx try again
       content:
         application/json: { schema: { $ref: '#/components/schemas/Error' } }
+        text/html: {}
     Page:
       description: A page for a browser
       content: { text/html: {} }

@@ -2,7 +2,6 @@
 package apperror
 
 import (
-	"fmt"
 	"net/http"
 
 	"lotside/internal/api"
@@ -70,10 +69,7 @@ func (err *Error) WithFields(fields Fields) *Error {
 }
 
 func (err *Error) Error() string {
-	if len(err.Body.Fields) == 0 {
-		return err.Body.Message
-	}
-	return fmt.Sprintf("%s %v", err.Body.Message, err.Body.Fields)
+	return err.Body.Message
 }
 
 // Is reports whether target is an Error with the same code.

@@ -44,6 +44,7 @@ func respondNoContent(c *gin.Context, err error) {
 }
 
 // respondError sends an apperror.Error as it is. Any other error is logged and stays private.
+// A browser that opened a link gets a page instead of JSON.
 func respondError(c *gin.Context, err error) {
 	refusal, ok := errors.AsType[*apperror.Error](err)
 	if !ok {
@@ -51,6 +52,10 @@ func respondError(c *gin.Context, err error) {
 		if !errors.Is(err, context.Canceled) {
 			slog.ErrorContext(c.Request.Context(), "request failed", "route", c.FullPath(), "error", err)
 		}
+	}
+	if c.NegotiateFormat(gin.MIMEJSON, gin.MIMEHTML) == gin.MIMEHTML {
+		respondErrorPage(c, refusal.Status)
+		return
 	}
 	c.AbortWithStatusJSON(refusal.Status, refusal.Body)
 }

@@ -40,7 +40,12 @@ var loadRoutePolicies = sync.OnceValues(func() (routePolicies, error) {
 	policies := routePolicies{}
 	for path, item := range specification.Paths.Map() {
 		for method, operation := range item.Operations() {
-			policies[routeKey{method, toGinPath.Replace(path)}] = buildRoutePolicy(operation)
+			ginPath, policy := toGinPath.Replace(path), buildRoutePolicy(operation)
+			policies[routeKey{method, ginPath}] = policy
+			// Link checkers and feed downloaders send HEAD.
+			if method == http.MethodGet && policy.isAnonymous && !policy.isStream {
+				policies[routeKey{http.MethodHead, ginPath}] = policy
+			}
 		}
 	}
 	return policies, nil

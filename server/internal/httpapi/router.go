@@ -86,5 +86,19 @@ func NewRouter(serverCtx context.Context, resources *infra.Resources, services S
 	router.NoMethod(func(c *gin.Context) { respondError(c, errMethodNotAllowed) })
 	api.RegisterHandlersWithOptions(router, &handlers{Services: services, resources: resources},
 		api.GinServerOptions{ErrorHandler: respondToParameterError})
+	registerHeadRoutes(router, policies)
 	return router, nil
+}
+
+// registerHeadRoutes gives each HEAD route that lacks a handler the one of its GET route.
+func registerHeadRoutes(router *gin.Engine, policies routePolicies) {
+	handlersByRoute := map[routeKey]gin.HandlerFunc{}
+	for _, route := range router.Routes() {
+		handlersByRoute[routeKey{route.Method, route.Path}] = route.HandlerFunc
+	}
+	for key := range policies {
+		if key.method == http.MethodHead && handlersByRoute[key] == nil {
+			router.HEAD(key.ginPath, handlersByRoute[routeKey{http.MethodGet, key.ginPath}])
+		}
+	}
 }

@@ -12,6 +12,7 @@ import (
 	"lotside/internal/httpapi"
 	"lotside/internal/testutil"
 	"lotside/internal/testutil/apitest"
+	"lotside/internal/testutil/seed"
 )
 
 func TestServerIsReadyWithoutRedis(t *testing.T) {
@@ -27,6 +28,17 @@ func TestUnknownRouteHasErrorBody(t *testing.T) {
 	response := apitest.NewServer(t).Call(t, http.MethodGet, "/unknown", "", nil)
 
 	require.Equal(t, "not_found", apitest.Decode[api.Error](t, response, http.StatusNotFound).Code)
+}
+
+func TestFeedAnswersHeadRequest(t *testing.T) {
+	server := apitest.NewServer(t)
+	feedURL := server.URL + "/public/locations/" + seed.CreateLocation(t, server.DB).String() + "/feeds/google.csv"
+
+	response, err := http.Head(feedURL)
+
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	require.Equal(t, http.StatusOK, response.StatusCode)
 }
 
 func TestPrivateRouteAllowsOnlyConfiguredOrigin(t *testing.T) {
