@@ -29,9 +29,9 @@ func insertEXIF(jpegFile []byte, trailer string) []byte {
 
 // setDeclaredSize overwrites the size in a baseline JPEG's frame header.
 func setDeclaredSize(jpegFile []byte, width, height uint16) []byte {
-	frameHeader := jpegFile[bytes.Index(jpegFile, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	_, frameHeader, _ := bytes.Cut(jpegFile, []byte{0xff, 0xc0})
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return jpegFile
 }
 
