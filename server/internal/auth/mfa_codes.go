@@ -30,7 +30,7 @@ func (service *Service) consumeSignInCode(tx *gorm.DB, user User, code string) (
 	}
 	code = normalizeCode(code)
 	if len(code) != codeDigitCount {
-		result := tx.Delete(&recoveryCode{}, "user_id = ? AND code_hash = ?", user.ID, HashToken(code))
+		result := tx.Delete(&recoveryCode{}, "user_id = ? AND code_hash = ?", user.ID, hashRecoveryCode(code))
 		return result.RowsAffected == 1, result.Error
 	}
 	mfaSecret, err := service.mfaCipher.Decrypt(user.EncryptedMFASecret)
@@ -64,12 +64,17 @@ func createRecoveryCodes(tx *gorm.DB, userID uuid.UUID) ([]string, error) {
 	for index := range codes {
 		text := rand.Text()
 		codes[index] = strings.Join([]string{text[0:4], text[4:8], text[8:12], text[12:16]}, "-")
-		records[index] = recoveryCode{UserID: userID, CodeHash: HashToken(normalizeCode(codes[index]))}
+		records[index] = recoveryCode{UserID: userID, CodeHash: hashRecoveryCode(codes[index])}
 	}
 	if err := tx.Create(records).Error; err != nil {
 		return nil, fmt.Errorf("store recovery codes: %w", err)
 	}
 	return codes, nil
+}
+
+// hashRecoveryCode takes 0, 1 and 8, which base32 lacks, as the letters that they resemble on paper.
+func hashRecoveryCode(code string) []byte {
+	return HashToken(strings.NewReplacer("0", "O", "1", "I", "8", "B").Replace(normalizeCode(code)))
 }
 
 // normalizeCode removes the differences of a typed or pasted code: case, spaces and dashes.

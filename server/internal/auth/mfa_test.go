@@ -129,6 +129,21 @@ func TestRecoveryCodeIgnoresCaseAndSeparators(t *testing.T) {
 	require.NoError(t, fixture.tryCode(t, fixture.signIn(t).ChallengeID, typedCode))
 }
 
+func TestRecoveryCodeAcceptsDigitsThatResembleItsLetters(t *testing.T) {
+	require.Equal(t, hashRecoveryCode("W6OO-YJIV-KEBN-AQE7"), hashRecoveryCode("W600-YJ1V-KE8N-AQE7"))
+}
+
+func TestRecoveryCodeEnteredDuringLockoutStaysUnused(t *testing.T) {
+	fixture := newFixture(t)
+	enrollment := fixture.enrollMFA(t)
+	challengeID := fixture.signIn(t).ChallengeID
+	fixture.failSignIns(t, fixture.email, 5)
+
+	require.ErrorIs(t, fixture.tryCode(t, challengeID, enrollment.recoveryCodes[0]), ErrAccountLocked)
+
+	require.Equal(t, 10, fixture.countRows(t, "recovery_codes"))
+}
+
 func TestUnconfirmedEnrollmentDoesNotAffectSignIn(t *testing.T) {
 	fixture := newFixture(t)
 
