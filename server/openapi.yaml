@@ -2006,12 +2006,21 @@ components:
         lastDelivery: { $ref: '#/components/schemas/WebhookDelivery' }
     Website:
       type: object
-      required: [listingPageUrl, listingsJsonUrl, googleFeedUrl, metaFeedUrl]
+      description: A feed has no rows until the location has the fields that are listed as missing.
+      required:
+        - listingPageUrl
+        - listingsJsonUrl
+        - googleFeedUrl
+        - googleMissingFields
+        - metaFeedUrl
+        - metaMissingFields
       properties:
         listingPageUrl: { type: string }
         listingsJsonUrl: { type: string }
         googleFeedUrl: { type: string }
+        googleMissingFields: { type: array, items: { type: string } }
         metaFeedUrl: { type: string }
+        metaMissingFields: { type: array, items: { type: string } }
         webhook: { $ref: '#/components/schemas/Webhook' }
     Channel: { type: string, enum: [website, google, meta] }
     ChannelStatus:

@@ -38,13 +38,18 @@ func (format Format) GetStatus(location api.Location, listing api.Listing) api.C
 		"extColor": hasText(listing.ExtColor),
 		"photos":   len(listing.Photos) > 0,
 	})
-	missingLocationFields := listMissingFields(format.checkLocationFields(location))
+	missingLocationFields := format.ListMissingLocationFields(location)
 	return api.ChannelStatus{
 		Channel:               format.Channel,
 		IsListed:              len(missingVehicleFields) == 0 && len(missingLocationFields) == 0,
 		MissingVehicleFields:  missingVehicleFields,
 		MissingLocationFields: missingLocationFields,
 	}
+}
+
+// ListMissingLocationFields returns the absent fields that keep all of a location's listings out.
+func (format Format) ListMissingLocationFields(location api.Location) []string {
+	return listMissingFields(format.checkLocationFields(location))
 }
 
 // WriteHeader writes the line of column names.

@@ -18,9 +18,22 @@ func TestGetWebsiteReturnsPublicAddresses(t *testing.T) {
 		ListingsJSONURL: origin + fixture.publicPath + "/vehicles",
 		GoogleFeedURL:   origin + fixture.publicPath + "/feeds/google.csv",
 		MetaFeedURL:     origin + fixture.publicPath + "/feeds/meta.csv",
+
+		GoogleMissingFields: []string{},
+		MetaMissingFields:   []string{},
 	}
 
 	require.Equal(t, expected, fixture.getWebsite(t))
+}
+
+func TestGetWebsiteNamesFieldsThatKeepEachFeedEmpty(t *testing.T) {
+	fixture := newWebsiteFixture(t)
+	fixture.setLocationColumns(t, map[string]any{"store_code": nil, "postal_code": nil})
+
+	website := fixture.getWebsite(t)
+
+	require.Equal(t, []string{"storeCode"}, website.GoogleMissingFields)
+	require.Equal(t, []string{"postalCode"}, website.MetaMissingFields)
 }
 
 func TestSaveWebhookCompletesTypedAddress(t *testing.T) {
@@ -97,7 +110,8 @@ func TestSendTestWebhookExplainsRefusal(t *testing.T) {
 	fixture := newWebsiteFixture(t)
 	receiver := fixture.startReceiver(t)
 	for status, expected := range map[int32]string{
-		http.StatusUnauthorized:     "The website answered with error 401.",
+		http.StatusUnauthorized:     "The website answered with error 401. Check that it has the signing secret.",
+		http.StatusBadGateway:       "The website answered with error 502.",
 		http.StatusMovedPermanently: "The website answered with a redirect. Use the address that it redirects to.",
 	} {
 		receiver.responseStatus.Store(status)

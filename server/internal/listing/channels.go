@@ -9,18 +9,25 @@ import (
 
 	"lotside/internal/adfeed"
 	"lotside/internal/api"
+	"lotside/internal/dealership"
 	"lotside/internal/listingpage"
 )
 
-// BuildAddresses returns the public addresses of a location, with no webhook.
-func (service *Service) BuildAddresses(locationID uuid.UUID) api.Website {
+// DescribeWebsite returns a location's public addresses and what its feeds lack, with no webhook.
+func (service *Service) DescribeWebsite(ctx context.Context, locationID uuid.UUID) (api.Website, error) {
+	location, err := dealership.LoadLocation(ctx, service.db, locationID)
+	if err != nil {
+		return api.Website{}, err
+	}
 	baseURL := service.publicURL + "/public/locations/" + locationID.String()
 	return api.Website{
-		ListingPageURL:  service.publicURL + listingpage.GetLocationPath(locationID),
-		ListingsJSONURL: baseURL + "/vehicles",
-		GoogleFeedURL:   baseURL + "/feeds/google.csv",
-		MetaFeedURL:     baseURL + "/feeds/meta.csv",
-	}
+		ListingPageURL:      service.publicURL + listingpage.GetLocationPath(locationID),
+		ListingsJSONURL:     baseURL + "/vehicles",
+		GoogleFeedURL:       baseURL + "/feeds/google.csv",
+		GoogleMissingFields: adfeed.Google.ListMissingLocationFields(location),
+		MetaFeedURL:         baseURL + "/feeds/meta.csv",
+		MetaMissingFields:   adfeed.Meta.ListMissingLocationFields(location),
+	}, nil
 }
 
 // WriteFeed writes a location's advertising feed, with one batch of listings in memory at a time.

@@ -33,7 +33,7 @@ func (service *Service) RenderLocationPage(ctx context.Context, locationID uuid.
 		Listings: listings,
 		Query:    strings.TrimSpace(params.Q),
 		Cursor:   params.Cursor,
-		PageURL:  service.BuildAddresses(locationID).ListingPageURL,
+		PageURL:  service.publicURL + listingpage.GetLocationPath(locationID),
 	})
 }
 

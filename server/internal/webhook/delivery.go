@@ -149,6 +149,8 @@ func describeFailure(statusCode int, err error) string {
 		return "Lotside couldn't connect to the website."
 	case statusCode >= http.StatusMultipleChoices && statusCode < http.StatusBadRequest:
 		return "The website answered with a redirect. Use the address that it redirects to."
+	case statusCode == http.StatusUnauthorized || statusCode == http.StatusForbidden:
+		return fmt.Sprintf("The website answered with error %d. Check that it has the signing secret.", statusCode)
 	default:
 		return fmt.Sprintf("The website answered with error %d.", statusCode)
 	}

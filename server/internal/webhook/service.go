@@ -78,7 +78,10 @@ func (service *Service) GetWebsite(ctx context.Context, actor access.Actor, loca
 	if err := actor.RequireAdmin(locationID); err != nil {
 		return api.Website{}, err
 	}
-	website := service.listings.BuildAddresses(locationID)
+	website, err := service.listings.DescribeWebsite(ctx, locationID)
+	if err != nil {
+		return api.Website{}, err
+	}
 	details, err := service.loadDetails(ctx, locationID)
 	if errors.Is(err, errNoWebhook) {
 		return website, nil

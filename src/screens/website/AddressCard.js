@@ -1,44 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import CopyRow from './CopyRow';
-
-const ADDRESSES = [
-  { fieldName: 'listingPageUrl', icon: 'link-variant', title: 'Listing page' },
-  { fieldName: 'listingsJsonUrl', icon: 'code-json', title: 'JSON for your website' },
-  { fieldName: 'googleFeedUrl', icon: 'google', title: 'Google Vehicle Ads feed' },
-  { fieldName: 'metaFeedUrl', icon: 'facebook', title: 'Meta inventory feed' },
-];
-
-/** Keeps the host and the end of the path, which tell the addresses apart. */
-function abbreviateUrl(url) {
-  return url
-    .replace(/^https?:\/\//, '')
-    .replace(/(public\/locations\/)?[\da-f-]{36}(\/feeds)?/, '…');
-}
+import AddressRow from './AddressRow';
 
 export default function AddressCard({ website }) {
   const navigation = useNavigation();
   return (
     <Card padded={false}>
-      {ADDRESSES.map(({ fieldName, icon, title }) => (
-        <Fragment key={fieldName}>
-          <CopyRow
-            icon={icon}
-            title={title}
-            subtitle={abbreviateUrl(website[fieldName])}
-            value={website[fieldName]}
-          />
-          <Divider />
-        </Fragment>
-      ))}
+      <AddressRow icon="link-variant" title="Listing page" url={website.listingPageUrl} />
+      <Divider />
+      <AddressRow icon="code-json" title="JSON for your website" url={website.listingsJsonUrl} />
+      <Divider />
+      <AddressRow
+        icon="google"
+        title="Google Vehicle Ads feed"
+        url={website.googleFeedUrl}
+        missingFields={website.googleMissingFields}
+      />
+      <Divider />
+      <AddressRow
+        icon="facebook"
+        title="Meta inventory feed"
+        url={website.metaFeedUrl}
+        missingFields={website.metaMissingFields}
+      />
+      <Divider />
       <ListRow
-        icon="store-outline"
+        icon="storefront-outline"
         title="Store details"
-        subtitle="The feeds need your address, coordinates and store code."
+        subtitle="Phone, address, store code"
         onPress={() => navigation.navigate('LocationDetails')}
       />
     </Card>

@@ -3,17 +3,9 @@ import ListRow from '../../components/ListRow';
 import { hasPermission } from '../../constants/roles';
 import { getFieldLabel } from '../../constants/vehicleFields';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
+import { formatLocationFields } from './locationFields';
 
 const CHANNEL_LABELS = { website: 'Website', google: 'Google feed', meta: 'Meta feed' };
-
-const LOCATION_FIELD_LABELS = {
-  streetAddress: 'street',
-  region: 'state',
-  postalCode: 'ZIP code',
-  latitude: 'latitude',
-  longitude: 'longitude',
-  storeCode: 'store code',
-};
 
 function describeMissingFields({ missingVehicleFields, missingLocationFields }, role) {
   const sentences = [];
@@ -22,9 +14,8 @@ function describeMissingFields({ missingVehicleFields, missingLocationFields }, 
     sentences.push(`Add in Specs: ${labels.join(', ')}.`);
   }
   if (missingLocationFields.length > 0) {
-    const labels = missingLocationFields.map((name) => LOCATION_FIELD_LABELS[name] ?? name);
     const action = hasPermission(role, 'manageLocation') ? 'Add' : 'Ask an admin to add';
-    sentences.push(`${action} in Store details: ${labels.join(', ')}.`);
+    sentences.push(`${action} in Store details: ${formatLocationFields(missingLocationFields)}.`);
   }
   return sentences.join('\n');
 }

@@ -28,8 +28,8 @@ export default function WebhookCard({ webhook, hasUnsavedUrl }) {
 
   function handleSendTest() {
     testMutation.mutate(undefined, {
-      onSuccess: ({ succeeded }) =>
-        succeeded ? showSuccess('Test delivered') : showError('Test failed'),
+      onSuccess: ({ succeeded, error }) =>
+        succeeded ? showSuccess('Test delivered') : showError(error),
       onError: handleError,
     });
   }

@@ -1,4 +1,3 @@
-import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import { useWebsite } from '../../hooks/useWebsite';
@@ -8,7 +7,6 @@ export default function WebsiteScreen() {
   const websiteQuery = useWebsite();
   return (
     <Screen title="Website">
-      <OfflineBanner />
       <QueryState query={websiteQuery}>{(website) => <WebsiteForm website={website} />}</QueryState>
     </Screen>
   );

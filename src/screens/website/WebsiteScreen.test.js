@@ -1,7 +1,8 @@
-import { fireEventAsync, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildVehicle } from '../../../test/builders';
 import { respondWithError } from '../../../test/fakeApi';
+import { enterText, pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestSession } from '../../../test/session';
 import WebsiteScreen from './WebsiteScreen';
@@ -9,13 +10,15 @@ import WebsiteScreen from './WebsiteScreen';
 const WEBHOOK = { url: 'https://dealer.example.com/hook', secret: 'whsec_c2VjcmV0' };
 
 /** `website` is the mutable body of GET /locations/:id/website. */
-async function renderWebsite({ webhook, vehicles } = {}) {
+async function renderWebsite({ vehicles, ...overrides } = {}) {
   const website = {
     listingPageUrl: 'https://lotside.example.com/listings/1',
     listingsJsonUrl: 'https://lotside.example.com/vehicles',
     googleFeedUrl: 'https://lotside.example.com/google.csv',
     metaFeedUrl: 'https://lotside.example.com/meta.csv',
-    webhook,
+    googleMissingFields: [],
+    metaMissingFields: [],
+    ...overrides,
   };
   const session = await createTestSession({ vehicles });
   session.api.on('GET /locations/location-1/website', () => website);
@@ -24,12 +27,8 @@ async function renderWebsite({ webhook, vehicles } = {}) {
   return { ...session, website };
 }
 
-function pressButton(name, container = screen) {
-  return userEvent.press(container.getByRole('button', { name }));
-}
-
 async function saveAddress(url) {
-  await fireEventAsync.changeText(screen.getByLabelText('Webhook address'), url);
+  await enterText('Webhook address', url);
   await pressButton('Save webhook');
 }
 
@@ -56,6 +55,14 @@ test.each([
   await pressButton(`Copy ${title}`);
 
   expect(device.clipboard.copyText).toHaveBeenCalledWith(expected);
+});
+
+test('names the store details that keep a feed empty', async () => {
+  await renderWebsite({ metaMissingFields: ['postalCode', 'region'] });
+
+  expect(
+    screen.getByText('Empty until you add in Store details: ZIP code, state.'),
+  ).toBeOnTheScreen();
 });
 
 test('offers a test after the webhook is saved', async () => {
@@ -92,7 +99,7 @@ test('keeps a refused address and shows the reason', async () => {
 test('disables the test while the address is unsaved', async () => {
   await renderWebsite({ webhook: WEBHOOK });
 
-  await fireEventAsync.changeText(screen.getByLabelText('Webhook address'), 'https://example.com');
+  await enterText('Webhook address', 'https://example.com');
 
   expect(screen.getByRole('button', { name: 'Send test' })).toBeDisabled();
 });
@@ -113,7 +120,9 @@ test('shows why a test failed', async () => {
 
   await pressButton('Send test');
 
-  expect(await screen.findByText(/The website answered with error 401\./)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Test · .* The website answered with error 401\./),
+  ).toBeOnTheScreen();
 });
 
 test('removes the webhook after confirmation', async () => {
@@ -123,7 +132,8 @@ test('removes the webhook after confirmation', async () => {
   });
 
   await pressButton('Remove');
-  await pressButton('Remove', within(await screen.findByLabelText('Remove the webhook?')));
+  await screen.findByText('Remove the webhook?');
+  await pressButton('Remove');
 
   await waitFor(() => expect(screen.getByLabelText('Webhook address')).toHaveDisplayValue(''));
 });
