@@ -30,6 +30,15 @@ var (
 		"US/Alaska":   "America/Anchorage",
 		"US/Hawaii":   "Pacific/Honolulu",
 		"Etc/UTC":     "UTC",
+
+		"America/Atka":         "America/Adak",
+		"America/Fort_Wayne":   "America/Indiana/Indianapolis",
+		"America/Indianapolis": "America/Indiana/Indianapolis",
+		"America/Knox_IN":      "America/Indiana/Knox",
+		"America/Louisville":   "America/Kentucky/Louisville",
+		"America/Shiprock":     "America/Denver",
+		"America/Virgin":       "America/St_Thomas",
+		"Pacific/Samoa":        "Pacific/Pago_Pago",
 	}
 )
 

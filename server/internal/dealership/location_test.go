@@ -70,7 +70,11 @@ func TestUpdateDetailsClearsBlankOptionalText(t *testing.T) {
 }
 
 func TestNormalizeDetailsReplacesTimezoneAlias(t *testing.T) {
-	require.Equal(t, "America/New_York", normalizeDetails(api.LocationDetails{Timezone: " US/Eastern"}).Timezone)
+	for alias, expected := range map[string]string{
+		" US/Eastern": "America/New_York", "America/Indianapolis": "America/Indiana/Indianapolis",
+	} {
+		require.Equal(t, expected, normalizeDetails(api.LocationDetails{Timezone: alias}).Timezone)
+	}
 }
 
 func TestTimezoneMustBeAreaAndCity(t *testing.T) {

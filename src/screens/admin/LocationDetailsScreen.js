@@ -48,7 +48,6 @@ export default function LocationDetailsScreen() {
         />
         <TextField {...optionalFieldProps} name="phone" label="Sales phone" type="phone" />
         <PickerField
-          allowCustomValue
           control={control}
           name="timezone"
           label="Time zone"
