@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 
 import { getFieldErrorMessage } from '../constants/fieldErrors';
+import { useBusyFlag } from './useBusyFlag';
 
 /**
  * A react-hook-form whose `onSubmit(values)` sends a request. A refusal shows beside the fields that
@@ -9,14 +10,16 @@ import { getFieldErrorMessage } from '../constants/fieldErrors';
 export function useRequestForm({ onSubmit, ...formOptions }) {
   const form = useForm(formOptions);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  // Returning from a password manager must not restart the app for an update.
+  useBusyFlag(isDirty || isSubmitting);
 
   function showError({ code, message, fields = {} }) {
     const fieldNames = Object.keys(fields).filter((name) => name in form.getValues());
     for (const name of fieldNames) {
       const isGeneric = code === 'validation_failed';
-      form.setError(name, {
-        message: isGeneric ? getFieldErrorMessage(name, fields[name]) : message,
-      });
+      const fieldMessage = isGeneric ? getFieldErrorMessage(name, fields[name]) : message;
+      // Focus scrolls the field into view.
+      form.setError(name, { message: fieldMessage }, { shouldFocus: true });
     }
     if (fieldNames.length === 0) form.setError('root', { message });
   }

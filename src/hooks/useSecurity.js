@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import * as securityApi from '../api/security';
 import { useDevice } from '../context/DeviceContext';
+import { createPasskeyError } from '../utils/passkeyErrors';
 import { useApiClient } from './useApiClient';
 import { useProfileChange } from './useProfileChange';
 
@@ -34,7 +35,7 @@ export function useSecurityActions() {
   async function addPasskey() {
     const { challengeId, options } = await securityApi.startPasskeyRegistration(client);
     const credential = await passkeys.createCredential(options).catch((cause) => {
-      throw new Error(PASSKEY_FAILURE_MESSAGE, { cause });
+      throw createPasskeyError(cause, PASSKEY_FAILURE_MESSAGE);
     });
     if (!credential) return null;
     return applyPasskeyChange(

@@ -1,14 +1,11 @@
 import * as authApi from '../api/auth';
 import { useDevice } from '../context/DeviceContext';
+import { createPasskeyError } from '../utils/passkeyErrors';
 import { useApiClient } from './useApiClient';
 import { useSession } from './useSession';
 
-/** Android rejects with NoCredentials instead of showing a prompt with nothing to choose. */
-function getPasskeyFailureMessage(error) {
-  return error.message.includes('NoCredentials')
-    ? 'No passkey on this device. Sign in with your password, then set one up.'
-    : "Couldn't use a passkey on this device. Sign in with your password.";
-}
+const PASSKEY_FAILURE_MESSAGE =
+  "Couldn't use a passkey on this device. Sign in with your password.";
 
 /** Each action rejects with an error whose message is for the user. */
 export function useSignIn() {
@@ -33,7 +30,7 @@ export function useSignIn() {
   async function signInWithPasskey() {
     const { challengeId, options } = await authApi.startPasskeySignIn(client);
     const credential = await passkeys.getCredential(options).catch((cause) => {
-      throw new Error(getPasskeyFailureMessage(cause), { cause });
+      throw createPasskeyError(cause, PASSKEY_FAILURE_MESSAGE);
     });
     if (!credential) return;
     const { token } = await authApi.completePasskeySignIn(client, { challengeId, credential });

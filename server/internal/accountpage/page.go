@@ -11,8 +11,9 @@ import (
 	"lotside/internal/team"
 )
 
-// ContentSecurityPolicy allows only what a page uses: its inline style and its own form.
-const ContentSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
+// ContentSecurityPolicy allows only what a page uses: its logo, inline style and form.
+const ContentSecurityPolicy = "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; form-action 'self'; " +
+	"frame-ancestors 'none'; base-uri 'none'"
 
 //go:embed page.html
 var pageSource string

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta name="robots" content="noindex">
     <title>{{.Title}} · Lotside</title>
+    <link rel="icon" href="/assets/icon.svg" type="image/svg+xml">
     <style>
       :root { color-scheme: light dark; --surface: #ffffff; --text: #111827; --secondary: #4b5563; --outline: #6b7280; }
       @media (prefers-color-scheme: dark) {
@@ -13,7 +14,7 @@
       * { box-sizing: border-box; }
       body { display: grid; place-items: center; min-height: 100vh; margin: 0; padding: 24px; background: linear-gradient(160deg, #7f1d1d, #111827 60%); color: var(--text); font: 1rem/1.5 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
       main { width: 100%; max-width: 420px; padding: 32px 24px; border-radius: 16px; background: var(--surface); text-align: center; }
-      .brand { display: inline-block; padding: 4px 16px; border-radius: 8px; background: #dc2626; color: #ffffff; font-size: 1.125rem; font-weight: 700; }
+      img { display: block; margin: 0 auto; }
       h1 { margin: 16px 0 8px; font-size: 1.5rem; line-height: 1.25; }
       p { margin: 0; color: var(--secondary); }
       form { margin-top: 8px; text-align: left; }
@@ -28,7 +29,7 @@
   </head>
   <body>
     <main>
-      <div class="brand">Lotside</div>
+      <img src="/assets/icon.svg" width="64" height="64" alt="Lotside">
       <h1>{{.Title}}</h1>
       <p>{{.Message}}</p>
       {{- if .SubmitLabel}}

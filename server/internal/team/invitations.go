@@ -23,8 +23,10 @@ import (
 
 // Refusals of an invitation. Both tell an admin only what their own team list shows.
 var (
-	ErrAlreadyMember  = apperror.New(http.StatusConflict, "already_member", "This person is already on the team.")
-	ErrAlreadyInvited = apperror.New(http.StatusConflict, "already_invited", "This person was already invited. You can resend their invitation from the list.")
+	ErrAlreadyMember = apperror.New(http.StatusConflict, "already_member",
+		"This person is already on the team.").WithFields(apperror.Fields{"email": "duplicate"})
+	ErrAlreadyInvited = apperror.New(http.StatusConflict, "already_invited",
+		"This person was already invited. You can resend their invitation from the list.").WithFields(apperror.Fields{"email": "duplicate"})
 )
 
 var errInvitationNotFound = apperror.NotFound("This invitation was already accepted or withdrawn.")

@@ -41,6 +41,7 @@ export default function DisclaimerSheet({ disclaimer: { id, title, text }, onClo
         name="title"
         label="Title"
         rules={requireText('Enter a title.')}
+        hint="Only your team sees this."
       />
       <TextField
         control={form.control}

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ChoiceField from '../../components/form/ChoiceField';
 import FieldRow from '../../components/form/FieldRow';
@@ -77,6 +78,9 @@ export default function FinanceDefaultsScreen() {
             rules={requireNumber('money')}
           />
         </FieldRow>
+        <AppText variant="caption" color="textSecondary">
+          Your website and ads add the doc fee to every price.
+        </AppText>
         <SwitchField control={control} name="taxOnFees" label="Tax the doc fee" />
         <PickerField
           control={control}

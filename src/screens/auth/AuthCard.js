@@ -19,8 +19,9 @@ export default function AuthCard({ icon, title, subtitle, children }) {
   return (
     <LinearGradient
       colors={BACKDROP_COLORS}
-      start={{ x: 0.2, y: 0 }}
-      end={{ x: 0.6, y: 0.6 }}
+      locations={[0, 0.65]}
+      start={{ x: 0.3, y: 0 }}
+      end={{ x: 0.7, y: 1 }}
       style={[styles.backdrop, { paddingTop: insets.top }]}
     >
       <FormContainer centered maxWidth={sizes.dialogMaxWidth}>

@@ -36,7 +36,7 @@ export default function ForgotPasswordScreen({ navigation, route }) {
     <AuthCard
       icon="lock-reset"
       title="Reset your password"
-      subtitle="We'll email you a link to choose a new one."
+      subtitle="Enter your email, and we'll send you a link to choose a new password."
     >
       <TextField
         control={form.control}

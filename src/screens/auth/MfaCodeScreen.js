@@ -7,6 +7,7 @@ import { MFA_CODE_RULES, requireText } from '../../constants/inputRules';
 import { useBusyFlag } from '../../hooks/useBusyFlag';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSignIn } from '../../hooks/useSignIn';
+import { useToast } from '../../hooks/useToast';
 import AuthCard from './AuthCard';
 
 const AUTHENTICATOR_MODE = {
@@ -27,12 +28,20 @@ const RECOVERY_MODE = {
 export default function MfaCodeScreen({ navigation, route }) {
   const { completeMfaChallenge } = useSignIn();
   const [mode, setMode] = useState(AUTHENTICATOR_MODE);
-  const form = useRequestForm({
-    defaultValues: { code: '' },
-    onSubmit: ({ code }) => completeMfaChallenge(route.params.challengeId, code),
-  });
+  const toast = useToast();
+  const form = useRequestForm({ defaultValues: { code: '' }, onSubmit: handleSubmit });
   // Returning from the authenticator app must not restart this one for an update.
   useBusyFlag(true);
+
+  async function handleSubmit({ code }) {
+    try {
+      await completeMfaChallenge(route.params.challengeId, code);
+    } catch (error) {
+      if (error.code !== 'challenge_expired') throw error;
+      toast.showError('That took too long. Sign in again.');
+      navigation.goBack();
+    }
+  }
 
   function handleModeSwitch() {
     form.reset();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { respondWithError } from '../../../test/fakeApi';
 import { enterText, pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestSession } from '../../../test/session';
@@ -8,8 +9,8 @@ import MfaCodeScreen from './MfaCodeScreen';
 async function renderCodeStep() {
   const session = await createTestSession({ isSignedIn: false });
   session.api.on('POST /auth/mfa', () => ({ token: 'token-1' }));
-  await renderScreen(MfaCodeScreen, { session, params: { challengeId: 'challenge-1' } });
-  return session;
+  const params = { challengeId: 'challenge-1' };
+  return { ...session, ...(await renderScreen(MfaCodeScreen, { session, params })) };
 }
 
 test('signs in with a code that was pasted with a space', async () => {
@@ -42,4 +43,16 @@ test('sends a recovery code for the same challenge', async () => {
     challengeId: 'challenge-1',
     code: 'ABCD-EFGH-JKLM-NPQR',
   });
+});
+
+test('returns to the password step when the challenge has expired', async () => {
+  const { api, getCurrentRoute } = await renderCodeStep();
+  api.on('POST /auth/mfa', () =>
+    respondWithError(422, { code: 'challenge_expired', message: 'That took too long.' }),
+  );
+
+  await enterText('6-digit code', '123456');
+  await pressButton('Verify');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Main'));
 });

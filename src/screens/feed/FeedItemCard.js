@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
-import RemoteImage from '../../components/RemoteImage';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { formatDate } from '../../utils/dates';
+import FeedImage from './FeedImage';
 
 export default function FeedItemCard({ item, isNew }) {
   return (
@@ -19,7 +19,7 @@ export default function FeedItemCard({ item, isNew }) {
       <AppText variant="heading" role="heading">
         {item.title}
       </AppText>
-      {item.imageUrl ? <RemoteImage url={item.imageUrl} style={styles.image} /> : null}
+      {item.imageUrl ? <FeedImage url={item.imageUrl} /> : null}
       <AppText color="textSecondary" selectable>
         {item.body}
       </AppText>
@@ -29,5 +29,4 @@ export default function FeedItemCard({ item, isNew }) {
 
 const styles = StyleSheet.create({
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  image: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.control },
 });

@@ -12,7 +12,7 @@ import { useSecurityActions } from '../../hooks/useSecurity';
 import MfaSecretCard from './MfaSecretCard';
 import RecoveryCodes from './RecoveryCodes';
 
-export default function MfaEnrollmentScreen({ navigation, route }) {
+export default function MfaEnrollmentScreen({ route }) {
   const { completeMfaEnrollment } = useSecurityActions();
   const [recoveryCodes, setRecoveryCodes] = useState(null);
   const form = useRequestForm({
@@ -28,7 +28,7 @@ export default function MfaEnrollmentScreen({ navigation, route }) {
   return (
     <Screen title="Two-step verification" subtitle={null} actions={null}>
       {recoveryCodes ? (
-        <RecoveryCodes codes={recoveryCodes} onDone={() => navigation.goBack()} />
+        <RecoveryCodes codes={recoveryCodes} />
       ) : (
         <FormContainer actions={<FormActions form={form} submitLabel="Verify and turn on" />}>
           <MfaSecretCard enrollment={route.params.enrollment} />

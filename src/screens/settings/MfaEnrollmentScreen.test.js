@@ -10,8 +10,14 @@ const enrollment = { secret: 'ABCDEFGH', otpauthUrl: 'otpauth://totp/Lotside?sec
 async function renderEnrollment() {
   const session = await createTestSession();
   session.api.on('POST /me/mfa', () => ({ recoveryCodes: ['AAAA-BBBB', 'CCCC-DDDD'] }));
-  await renderScreen(MfaEnrollmentScreen, { session, params: { enrollment } });
-  return session;
+  const params = { enrollment };
+  return { ...session, ...(await renderScreen(MfaEnrollmentScreen, { session, params })) };
+}
+
+async function verifyCode() {
+  await enterText('6-digit code', '123456');
+  await pressButton('Verify and turn on');
+  await screen.findByText('Save your recovery codes');
 }
 
 test('copies the key without the spaces that it is shown with', async () => {
@@ -42,9 +48,26 @@ test('explains that no authenticator app is installed', async () => {
 test('offers the recovery codes after the code is verified', async () => {
   const { device } = await renderEnrollment();
 
-  await enterText('6-digit code', '123456');
-  await pressButton('Verify and turn on');
+  await verifyCode();
   await pressButton('Copy codes');
 
   expect(device.clipboard.copyText).toHaveBeenCalledWith('AAAA-BBBB\nCCCC-DDDD');
+});
+
+test('asks before Back closes the recovery codes', async () => {
+  await renderEnrollment();
+  await verifyCode();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Did you save your codes?')).toBeOnTheScreen();
+});
+
+test('closes without a question once the recovery codes are saved', async () => {
+  const { getCurrentRoute } = await renderEnrollment();
+  await verifyCode();
+
+  await pressButton('I saved them');
+
+  expect(getCurrentRoute().name).toBe('Main');
 });

@@ -39,7 +39,7 @@ export default function MfaSecretCard({ enrollment: { secret, otpauthUrl } }) {
         onPress={handleOpenAuthenticator}
       />
       <AppText variant="caption" color="textSecondary" align="center">
-        Or scan this from another device, or type the key.
+        Or scan this code, or type the key.
       </AppText>
       <View accessible role="img" aria-label="Setup QR code" style={styles.qrCode}>
         <QRCode value={otpauthUrl} size={QR_CODE_SIZE} quietZone={spacing.md} />

@@ -216,6 +216,7 @@
 }
 
 .rows dd {
+  margin-left: auto;
   font-weight: 600;
 }
 
