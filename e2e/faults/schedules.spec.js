@@ -10,6 +10,7 @@ import { createWorkload } from './workload';
 const QUICK_SCHEDULE_COUNT = 25;
 const FULL_SCHEDULE_COUNT = 1_000;
 const SCHEDULES_PER_FULL_TEST = 75;
+const SCHEDULE_TIMEOUT_MS = 20_000;
 
 async function runSchedule(seed, devices, location) {
   const { steps, networkFaults } = generateFaultSchedule(seed);
@@ -35,7 +36,7 @@ async function runSchedule(seed, devices, location) {
 function defineTest(firstSeed, lastSeed, details) {
   const title = `three devices converge under fault schedules ${firstSeed} to ${lastSeed}`;
   test(title, details, async ({ devices, location }) => {
-    test.slow();
+    test.setTimeout((lastSeed - firstSeed + 1) * SCHEDULE_TIMEOUT_MS);
     for (let seed = firstSeed; seed <= lastSeed; seed += 1) {
       await test.step(`seed ${seed}`, () => runSchedule(seed, devices, location));
     }

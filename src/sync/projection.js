@@ -78,10 +78,11 @@ function projectPhotoSummary(vehicle, photoList, changes, getLocalUri) {
     return { photoCount: photos.length, thumbnailUrl };
   }
   // The list is stale or absent, so only the difference that `changes` make to it is known.
-  const hasNewPrimary = serverPhotos.length > 0 && photos[0] !== serverPhotos[0];
+  const isPrimaryKnown = serverPhotos.length > 0 || vehicle.photoCount === 0;
+  const hasNewPrimary = isPrimaryKnown && photos[0] !== serverPhotos[0];
   return {
     photoCount: Math.max(0, vehicle.photoCount + photos.length - serverPhotos.length),
-    thumbnailUrl: hasNewPrimary ? thumbnailUrl : (vehicle.thumbnailUrl ?? thumbnailUrl),
+    thumbnailUrl: hasNewPrimary ? thumbnailUrl : vehicle.thumbnailUrl,
   };
 }
 

@@ -86,6 +86,13 @@ describe('projectVehicle', () => {
     );
   });
 
+  test('takes no thumbnail from a stale list whose photos have been deleted', () => {
+    const serverVehicle = buildVehicle({ photoCount: 0, thumbnailUrl: null, changeSequence: 3 });
+    const photoList = { changeSequence: 2, items: serverPhotos };
+
+    expect(getProjection({ serverVehicle, photoList, changes: [] }).thumbnailUrl).toBeNull();
+  });
+
   test("adds a pending photo to the server's count when the photo list is not cached", () => {
     const serverVehicle = buildVehicle({ photoCount: 20, thumbnailUrl: '/primary.jpg' });
 
