@@ -1,5 +1,5 @@
 import { buildFinanceSettings } from '../test/builders';
-import { expect, test } from './support/fixtures';
+import { expect, test, VIEWPORTS } from './support/fixtures';
 import { clickButton, openVehicleTab } from './support/navigation';
 
 const PRICE_ERROR = 'The special must be below the list price.';
@@ -37,6 +37,18 @@ test('acceptance 7: a special must be below the list price and have a disclaimer
   await expect
     .poll(loadVehicle)
     .toMatchObject({ specialPrice: 24000, disclaimerIds: [disclaimer.id] });
+});
+
+test('a refused save scrolls to the disclaimer picker', async ({ openApp, createVehicle }) => {
+  const vehicle = await createVehicle();
+  const { page } = await openApp({ viewport: VIEWPORTS.smallPhone });
+  await openVehicleTab(page, vehicle, 'Pricing');
+  await page.getByLabel('Special price').fill('24,000');
+  await page.getByLabel('MSRP').fill('27,000');
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByText(DISCLAIMER_ERROR)).toBeInViewport();
 });
 
 test('acceptance 8: $20,000 at 6% for 60 months is $386.66', async ({

@@ -9,7 +9,6 @@ export default function KeyValueRow({ label, value, emphasized = false, valueCol
       <AppText
         variant={emphasized ? 'bodyStrong' : 'caption'}
         color={emphasized ? 'text' : 'textSecondary'}
-        style={styles.label}
       >
         {label}
       </AppText>
@@ -27,7 +26,7 @@ export default function KeyValueRow({ label, value, emphasized = false, valueCol
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  label: { maxWidth: '60%' },
-  value: { flex: 1 },
+  // A value that does not fit moves to the next line whole, so an amount or a VIN never splits.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -18,7 +18,7 @@ export default function VehiclePrice({ vehicle, localDate, variant }) {
         <AppText
           variant="small"
           color="textSecondary"
-          aria-label={`List price ${formatMoney(vehicle.listPrice)}`}
+          aria-label={`Was ${formatMoney(vehicle.listPrice)}`}
           style={styles.listPrice}
         >
           {formatMoney(vehicle.listPrice)}

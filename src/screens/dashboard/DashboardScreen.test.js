@@ -39,6 +39,12 @@ test('shows a sales manager the value at list and at cost', async () => {
   expect(screen.getByText('$36,000')).toBeOnTheScreen();
 });
 
+test('shows no total when no vehicle has a cost', async () => {
+  await renderDashboard({ vehicles: [buildVehicle({ dealerCost: null })] });
+
+  expect(await screen.findByText("Set it on each vehicle's Pricing tab")).toBeOnTheScreen();
+});
+
 test('shows the inventory role no value at cost', async () => {
   await renderDashboard({ role: 'inventory' });
 

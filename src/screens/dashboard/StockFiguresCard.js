@@ -48,11 +48,11 @@ export default function StockFiguresCard({ vehicles, statisticsQuery, style }) {
   ].filter(Boolean);
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={style}>
       {figures.map(({ label, value, note }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
-          <View accessible>
+          <View accessible style={styles.figure}>
             <AppText variant="label" color="textSecondary">
               {label}
             </AppText>
@@ -68,5 +68,5 @@ export default function StockFiguresCard({ vehicles, statisticsQuery, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-between' },
+  figure: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -81,7 +81,7 @@ const createStyles = (colors) =>
     },
     selectedCard: { borderColor: colors.accent, borderWidth: 2, padding: spacing.sm - 1 },
     thumbnail: {
-      width: '31%',
+      width: '30%',
       maxWidth: 120,
       aspectRatio: PHOTO_ASPECT_RATIO,
       borderRadius: radii.control,
@@ -91,8 +91,13 @@ const createStyles = (colors) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      justifyContent: 'space-between',
       gap: spacing.xs,
     },
-    badges: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: spacing.xs },
+    badges: {
+      flexDirection: 'row',
+      flexShrink: 1,
+      flexWrap: 'wrap',
+      gap: spacing.xs,
+      marginLeft: 'auto',
+    },
   });

@@ -116,6 +116,12 @@ describe('with the camera permission denied', () => {
     expect(session.device.linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  test('offers no camera controls', async () => {
+    await renderDeniedScanner();
+
+    expect(screen.queryAllByRole('button', { name: /Zoom|flashlight/ })).toEqual([]);
+  });
+
   test('accepts a VIN typed in lowercase with spaces and hyphens', async () => {
     const { getCurrentRoute } = await renderDeniedScanner();
 

@@ -27,8 +27,8 @@ export default function OverviewTab({ vehicle, onOpenTab }) {
         )}
         {vehicle.status === 'published' && <PriceCard pricing={vehicle} style={styles.sideCard} />}
       </View>
-      {vehicle.status === 'published' && <ListingCard vehicle={vehicle} />}
       <VehicleFacts vehicle={vehicle} />
+      {vehicle.status === 'published' && <ListingCard vehicle={vehicle} />}
       {vehicle.description ? (
         <Card title="Description">
           <AppText selectable>{vehicle.description}</AppText>

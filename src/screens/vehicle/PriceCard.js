@@ -22,7 +22,7 @@ export default function PriceCard({ pricing, style }) {
       <KeyValueRow label="List price" value={formatMoney(pricing.listPrice)} />
       {isSpecialActive(pricing, localDate) && (
         <KeyValueRow
-          label="Special savings"
+          label="Special"
           value={formatMoney(sumMoney([pricing.specialPrice, -pricing.listPrice]))}
           valueColor="success"
         />
