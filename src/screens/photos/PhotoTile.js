@@ -30,6 +30,7 @@ function PhotoTile({ photo, index, isPrimary, onPress }) {
       onTap={() => onPress(photo)}
       onTouchesDown={() => setIsPressed(true)}
       onTouchesUp={() => setIsPressed(false)}
+      onTouchCancel={() => setIsPressed(false)}
       style={isPressed && styles.pressed}
     >
       <RemoteImage url={photo.thumbnailUrl} style={styles.image}>
