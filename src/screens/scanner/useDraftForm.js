@@ -12,11 +12,15 @@ import { useOpenVehicle } from './useOpenVehicle';
 
 const FIELD_NAMES = [...DECODED_FIELD_NAMES, 'stockNumber', 'mileage', 'listPrice'];
 
-/** Omits empty fields and an unedited stock number, which the server then decodes and assigns. */
-function buildDraftFields(decodedVin, patch) {
-  const decodedFields = DECODED_FIELD_NAMES.map((name) => [name, decodedVin?.[name]]);
-  const fields = { ...Object.fromEntries(decodedFields), ...patch };
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => hasValue(value)));
+/**
+ * Returns the decoded values with the user's `patch` applied, in which null is a cleared field. An
+ * unedited or blank stock number is omitted, so that the server assigns the next one.
+ */
+function buildDraftFields(decodedVin, { stockNumber, ...patch }) {
+  const decodedFields = DECODED_FIELD_NAMES.filter((name) => hasValue(decodedVin?.[name])).map(
+    (name) => [name, decodedVin[name]],
+  );
+  return { ...Object.fromEntries(decodedFields), ...patch, ...(stockNumber && { stockNumber }) };
 }
 
 /** The state of Decode Review. The form is usable at once, and the decode fills it in later. */
