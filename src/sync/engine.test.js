@@ -174,6 +174,15 @@ describe('drafts', () => {
     expect(api.getRequests('POST /vehicles')[0].body).toEqual({ ...NEW_DRAFT, id, mileage: 0 });
   });
 
+  test('a field that the user cleared stays empty although the server decodes it', async () => {
+    const { createDraft, sendOutbox, inventory } = await createSubject({ isOnline: false });
+    const id = await createDraft({ ...NEW_DRAFT, trim: null });
+
+    await sendOutbox();
+
+    expect(inventory.getVehicle(id).trim).toBeNull();
+  });
+
   test("a duplicate draft's photos move behind the existing ones, in their final order", async () => {
     const subject = await createSubject({
       isOnline: false,

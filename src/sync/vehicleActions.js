@@ -6,6 +6,7 @@ import {
   requeueChange,
   selectFieldChanges,
   selectVehicleChanges,
+  UNSENT_VERSION,
 } from './changes';
 import { ignoreError } from './concurrency';
 import { SyncError } from './errors';
@@ -43,12 +44,22 @@ export function createVehicleActions({
     return findViewByVin(locationId, vin) ?? null;
   }
 
+  function buildUpdate(vehicle, patch, baseVersion) {
+    return buildPendingChange(generateUuid(), vehicle, { type: 'update', patch, baseVersion });
+  }
+
   /** Resolves with the draft's id once it is stored. `localDate` is the location's date. */
   async function createDraft({ locationId, localDate, vin, checkDigitOverride, ...fields }) {
     const patch = omitEmptyFields(fields);
     const draft = { ...patch, id: generateUuid(), locationId, vin };
     const create = { type: 'create', patch, checkDigitOverride, localDate };
-    await outbox.addChange(buildPendingChange(generateUuid(), draft, create));
+    const put = [buildPendingChange(generateUuid(), draft, create)];
+    // The server decodes each empty field of a new vehicle, so a null one is cleared afterward.
+    const clearedFields = Object.entries(fields).filter(([, value]) => value === null);
+    if (clearedFields.length > 0) {
+      put.push(buildUpdate(draft, Object.fromEntries(clearedFields), UNSENT_VERSION));
+    }
+    await outbox.commitEdit(() => ({ put }));
     return draft.id;
   }
 
@@ -58,11 +69,7 @@ export function createVehicleActions({
       return;
     }
     await outbox.commitEdit((changes) => {
-      const update = buildPendingChange(generateUuid(), vehicle, {
-        type: 'update',
-        patch,
-        baseVersion: versions.rebaseVersion(vehicle.id, baseVersion),
-      });
+      const update = buildUpdate(vehicle, patch, versions.rebaseVersion(vehicle.id, baseVersion));
       return mergeIntoRejectedChange([...changes, update], vehicle.id) ?? { put: [update] };
     });
   }
