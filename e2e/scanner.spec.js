@@ -33,6 +33,20 @@ for (const barcode of [
   });
 }
 
+test('a decoded field that the user cleared stays empty', async ({ openApp, user, location }) => {
+  const { page } = await openApp();
+  await clickButton(page, 'Scan VIN');
+  await scanBarcode(page, VIN);
+  await expect(page.getByLabel('Trim', { exact: true })).toHaveValue('EX-V6');
+
+  await page.getByLabel('Trim', { exact: true }).clear();
+  await clickButton(page, 'Create draft');
+
+  await expect
+    .poll(() => user.api.get(`/locations/${location.id}/vehicles`))
+    .toMatchObject({ items: [{ model: 'Accord', trim: null }] });
+});
+
 test('acceptance 3: a wrong check digit needs a confirmed override', async ({
   openApp,
   user,
