@@ -12,7 +12,7 @@ const NORTHGATE_ROWS = [
   ['1N4BL4CV8KC115838', 2019, 'Nissan', 'Altima', 'SR', 'Sedan', 'FWD', 'Black', 'used', 112760, 12400, 95, 'archived', 1],
   ['5UXTY5C03M9123757', 2021, 'BMW', 'X3', 'xDrive30i', 'SUV', 'AWD', 'Black', 'used', 41877, 30980, 93, 'published', 5, 1080],
   ['1C4RJFBG4KC131676', 2019, 'Jeep', 'Grand Cherokee', 'Limited', 'SUV', '4WD', 'Silver', 'used', 72315, 21750, 76, 'published', 4, 850],
-  ['1FA6P8CF2L5139595', 2020, 'Ford', 'Mustang', 'GT Premium', 'Coupe', 'RWD', 'Yellow', 'used', 24630, 36500, 68, 'published', 7, 1500, 3],
+  ['1FA6P8CF2L5139595', 2020, 'Ford', 'Mustang', 'GT Premium', 'Coupe', 'RWD', 'Yellow', 'used', 24630, 36500, 68, 'published', 9, 1500, 3],
   ['1GCUYDED9MZ147514', 2021, 'Chevrolet', 'Silverado 1500', 'LT', 'Crew cab pickup', '4WD', 'Red', 'used', 49105, 34900, 63, 'published', 5],
   ['4T1G11AK7NU155433', 2022, 'Toyota', 'Camry', 'SE', 'Sedan', 'FWD', 'Navy', 'certified', 31240, 25400, 55, 'sold', 3],
   ['3VW6T7AU8MM120866', 2021, 'Volkswagen', 'Golf GTI', 'SE', 'Hatchback', 'FWD', 'White', 'used', 33458, 24850, 47, 'published', 4, 900, 5],
@@ -28,10 +28,10 @@ const NORTHGATE_ROWS = [
   ['KMHLM4AG5PU176299', 2023, 'Hyundai', 'Elantra', 'SEL', 'Sedan', 'FWD', 'Silver', 'used', 27631, 19800, 8, 'draft', 4],
   ['1HGCY1F32TA102137', 2026, 'Honda', 'Accord', 'SE', 'Sedan', 'FWD', 'Black', 'new', 5, 31900, 7, 'draft', 0],
   ['3GNAXUEV5NL184218', 2022, 'Chevrolet', 'Equinox', 'LT', 'SUV', 'AWD', 'Orange', 'used', 45019, null, 6, 'draft', 3],
-  ['5XYP5DHC0NG163352', 2022, 'Kia', 'Telluride', 'SX', 'SUV', 'AWD', 'Green', 'certified', 29115, 38250, 5, 'published', 7],
+  ['5XYP5DHC0NG163352', 2022, 'Kia', 'Telluride', 'SX', 'SUV', 'AWD', 'Green', 'certified', 29115, 38250, 5, 'published', 9],
   ['4S4BSANC6J3110056', 2018, 'Subaru', 'Outback', 'Limited', 'SUV', 'AWD', 'Green', 'used', 84302, null, 4, 'draft', 0],
-  ['2HGFE2F53TH105028', 2026, 'Honda', 'Civic', 'Sport', 'Sedan', 'FWD', 'Red', 'new', 12, 27845, 3, 'published', 7, 1000, 20],
-  ['2T3W1RFV5MC168380', 2021, 'Toyota', 'RAV4', 'XLE', 'SUV', 'FWD', 'White', 'used', 38210, 27450, 2, 'published', 7],
+  ['2HGFE2F53TH105028', 2026, 'Honda', 'Civic', 'Sport', 'Sedan', 'FWD', 'Red', 'new', 12, 27845, 3, 'published', 12, 1000, 20],
+  ['2T3W1RFV5MC168380', 2021, 'Toyota', 'RAV4', 'XLE', 'SUV', 'FWD', 'White', 'used', 38210, 27450, 2, 'published', 12],
   ['1FTEW1E59KF117975', 2019, 'Ford', 'F-150', 'Lariat', 'Crew cab pickup', '4WD', 'Blue', 'used', 61980, 33900, 1, 'draft', 6],
 ];
 

@@ -20,6 +20,11 @@ const PAINT_BY_COLOR = {
   Yellow: '#EDB714',
 };
 
+/** Enlarges `picture` by `scale`, around the point at `centerX` and `centerY`. */
+function drawCloseUp(picture, scale, centerX, centerY) {
+  return `<g transform="translate(400 300) scale(${scale}) translate(${-centerX} ${-centerY})">${picture}</g>`;
+}
+
 // Every view draws on an 800 by 600 canvas.
 const VIEWS_BY_ANGLE = {
   driverSide: ({ style }) => drawLot() + drawSide(style),
@@ -27,9 +32,13 @@ const VIEWS_BY_ANGLE = {
   passengerSide: ({ style }) =>
     `<g transform="matrix(-1 0 0 1 800 0)">${drawLot()}${drawSide(style)}</g>`,
   rear: ({ style }) => drawLot() + drawRear(style),
-  wheel: ({ style }) =>
-    `<g transform="scale(2.6) translate(-25 -275)">${drawLot()}${drawSide(style)}</g>`,
+  wheel: ({ style }) => drawCloseUp(drawLot() + drawSide(style), 2.6, 180, 390),
+  headlight: ({ style }) => drawCloseUp(drawLot() + drawFront(style), 2.6, 310, style.beltY + 60),
+  rearQuarter: ({ style }) => drawCloseUp(drawLot() + drawSide(style), 2, 595, 340),
+  taillight: ({ style }) => drawCloseUp(drawLot() + drawRear(style), 2.6, 490, style.beltY + 60),
   dashboard: ({ mileage }) => drawDashboard(mileage),
+  steeringWheel: ({ mileage }) => drawCloseUp(drawDashboard(mileage), 1.8, 242, 390),
+  touchscreen: ({ mileage }) => drawCloseUp(drawDashboard(mileage), 2, 570, 340),
   odometer: ({ mileage }) => drawOdometer(mileage),
 };
 

@@ -1,8 +1,9 @@
+import Card from '../../components/Card';
 import VehicleField from '../../components/form/VehicleField';
 import KeyValueRow from '../../components/KeyValueRow';
 import { formatMoney } from '../../utils/money';
 import { computeMargin } from '../../utils/pricing';
-import AudienceCard from './AudienceCard';
+import { AUDIENCE_BADGES } from './audienceBadges';
 
 function formatMargin({ amount, percentage }) {
   if (percentage === null) return formatMoney(amount);
@@ -16,7 +17,7 @@ export default function MarginCard({ pricing }) {
   ].filter((row) => row.margin !== null);
 
   return (
-    <AudienceCard title="Cost and margin" audience="managers">
+    <Card title="Cost and margin" badge={AUDIENCE_BADGES.managers}>
       <VehicleField name="dealerCost" />
       {rows.map(({ label, margin }) => (
         <KeyValueRow
@@ -26,6 +27,6 @@ export default function MarginCard({ pricing }) {
           valueColor={margin.amount < 0 ? 'danger' : 'success'}
         />
       ))}
-    </AudienceCard>
+    </Card>
   );
 }

@@ -2,7 +2,7 @@ import Card from '../../components/Card';
 import DecodedFields from '../../components/form/DecodedFields';
 import FieldRow from '../../components/form/FieldRow';
 import VehicleField from '../../components/form/VehicleField';
-import AudienceCard from './AudienceCard';
+import { AUDIENCE_BADGES } from './audienceBadges';
 import EditFormContainer from './EditFormContainer';
 
 export default function SpecsTab({ editForm }) {
@@ -25,12 +25,12 @@ export default function SpecsTab({ editForm }) {
         </FieldRow>
       </Card>
 
-      <AudienceCard title="For shoppers" audience="public">
+      <Card title="For shoppers" badge={AUDIENCE_BADGES.public}>
         <VehicleField name="description" />
-      </AudienceCard>
-      <AudienceCard title="For your team" audience="staff">
+      </Card>
+      <Card title="For your team" badge={AUDIENCE_BADGES.staff}>
         <VehicleField name="internalNote" />
-      </AudienceCard>
+      </Card>
     </EditFormContainer>
   );
 }
