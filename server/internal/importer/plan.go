@@ -111,8 +111,9 @@ func (planner *planner) planVehicle(plan *rowPlan, decoded api.DecodedVIN) error
 func (planner *planner) planCreation(plan *rowPlan, decoded api.DecodedVIN) error {
 	row := plan.source
 	decoded.Trim = removeModelWords(decoded.Trim, row.Fields.Model)
-	defaults := api.VehicleFields{StockDate: cmp.Or(row.EstimatedStockDate, planner.today), Condition: api.ConditionUsed}
-	fields := inventoryfile.MergeFields(inventory.FillDecodedFields(defaults, decoded), row.Fields, planner.location.Disclaimers)
+	fields := inventory.FillDecodedFields(row.Fields, decoded)
+	fields.StockDate = cmp.Or(fields.StockDate, row.EstimatedStockDate, planner.today)
+	fields.Condition = cmp.Or(fields.Condition, api.ConditionUsed)
 	plan.Action, plan.Vehicle.VehicleFields = api.ImportActionCreate, inventory.NormalizeFields(fields)
 	if err := inventory.ValidateVIN(row.VIN, planner.checkDigitOverride); err != nil {
 		return err

@@ -45,6 +45,15 @@ func TestImportFillsOnlyGapsFromDecoder(t *testing.T) {
 	require.Equal(t, new("Limited"), actual.Trim)
 }
 
+func TestImportPrefersFilesSpellingToDecoders(t *testing.T) {
+	fixture := newFixture(t)
+	vindata.LoadSchema(t, fixture.resources.DB)
+
+	fixture.importLines(t, "VIN,Model", vindata.TouringVIN+",RidGe")
+
+	require.Equal(t, new("RidGe"), fixture.listVehicles(t)[0].Model)
+}
+
 func TestImportUpdatesVehicleWithSameVIN(t *testing.T) {
 	fixture := newFixture(t)
 	vehicle := fixture.CreatePublished(t, fixture.admin, fixture.locationID, api.VehicleFields{})

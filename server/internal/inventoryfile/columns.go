@@ -37,9 +37,14 @@ type column struct {
 	header    string
 	unit      string
 	candidate headerMatch
-	hasValues bool
+	// sampleValue is the start of the first value other than zero, or "" if there is none.
+	sampleValue string
 	// fieldName is empty for an ignored column.
 	fieldName string
+}
+
+func (source *column) hasValues() bool {
+	return source.sampleValue != ""
 }
 
 func (source *column) getText(row spreadsheet.Row) string {
@@ -73,7 +78,7 @@ func mapColumns(table spreadsheet.Table, mapping ColumnMapping) ([]*column, erro
 		}
 	}
 	// An age counts from the day of the export, which is unknown, so a date is always better.
-	hasDates := slices.ContainsFunc(columns, func(source *column) bool { return source.fieldName == "stockDate" && source.hasValues })
+	hasDates := slices.ContainsFunc(columns, func(source *column) bool { return source.fieldName == "stockDate" && source.hasValues() })
 	for _, source := range columns {
 		if hasDates && source.fieldName == fieldDaysInStock {
 			source.fieldName = ""
@@ -92,7 +97,8 @@ func listColumns(table spreadsheet.Table) []*column {
 		}
 		source := &column{index: index, header: header}
 		_, source.unit = splitHeaderUnit(header)
-		_, source.hasValues = source.findRow(table.Rows, func(text string) bool { return strings.Trim(text, "$0., ") != "" })
+		sampleRow, _ := source.findRow(table.Rows, func(text string) bool { return strings.Trim(text, "$0., ") != "" })
+		source.sampleValue = fmt.Sprintf("%.40s", collapseSpaces(source.getText(sampleRow)))
 		source.candidate = findCandidate(source, table.Rows)
 		if countsByHeader[header]++; countsByHeader[header] > 1 {
 			source.header = fmt.Sprintf("%s (%d)", header, countsByHeader[header])
@@ -108,7 +114,7 @@ func findCandidate(source *column, rows []spreadsheet.Row) headerMatch {
 	match := matchHeader(source.header)
 	switch match.fieldName {
 	case "condition":
-		if source.containsTerm(rows, conditions) || !source.hasValues {
+		if source.containsTerm(rows, conditions) || !source.hasValues() {
 			return match
 		}
 		if source.containsTerm(rows, vocabulary.Bodies) {
@@ -157,7 +163,7 @@ func assignBestColumns(columns []*column, fieldName string) {
 		if fieldName == FieldPhotos {
 			source.fieldName = fieldName
 		}
-		if best == nil || source.hasValues && (!best.hasValues || source.candidate.rank < best.candidate.rank) {
+		if best == nil || source.hasValues() && (!best.hasValues() || source.candidate.rank < best.candidate.rank) {
 			best = source
 		}
 	}
@@ -180,7 +186,7 @@ func listPhotoColumns(columns []*column) []*column {
 }
 
 func (source *column) toAPI() api.ImportColumn {
-	described := api.ImportColumn{Header: source.header}
+	described := api.ImportColumn{Header: source.header, SampleValue: source.sampleValue}
 	if source.fieldName != "" {
 		described.FieldName = &source.fieldName
 	}

@@ -67,8 +67,9 @@ func Parse(content []byte, options Options, location api.Location, today calenda
 		return File{}, err
 	}
 	parser := newRowParser(table, columns, options, location, today)
-	if parser.columnsByField[FieldVIN] == nil {
-		return File{}, errNoVINColumn
+	vinColumn := parser.columnsByField[FieldVIN]
+	if err := checkVINColumn(vinColumn, table.Rows); err != nil {
+		return File{}, err
 	}
 
 	file := File{Rows: make([]Row, len(table.Rows))}
@@ -78,9 +79,21 @@ func Parse(content []byte, options Options, location api.Location, today calenda
 	for index, cells := range table.Rows {
 		file.Rows[index] = parser.parseRow(cells)
 	}
-	markRepeatedVINs(file.Rows, parser.columnsByField[FieldVIN])
+	markRepeatedVINs(file.Rows, vinColumn)
 	file.Notices = parser.listNotices(table, file.Columns)
 	return file, nil
+}
+
+// checkVINColumn also refuses a second table, whose cells would be read under the first's headers.
+func checkVINColumn(vinColumn *column, rows []spreadsheet.Row) error {
+	if vinColumn == nil {
+		return errNoVINColumn
+	}
+	if row, hasSecondHeader := vinColumn.findRow(rows, isVINHeader); hasSecondHeader {
+		message := fmt.Sprintf("Row %d starts a second table with other columns. Import each table from its own file.", row.Number)
+		return apperror.Invalid(message, apperror.Fields{"file": "invalid"})
+	}
+	return nil
 }
 
 func markRepeatedVINs(rows []Row, vinColumn *column) {

@@ -56,6 +56,10 @@ func TestParseMapsColumns(t *testing.T) {
 			api.VehicleFields{StockNumber: "00710", StockDate: "2025-06-05", ExtColor: new("Red")}},
 		{"upper-case names", "brand,Model,Series", "HYUNDAI,ELANTRA HYBRID,SEL",
 			api.VehicleFields{Make: new("Hyundai"), Model: new("Elantra Hybrid"), Trim: new("SEL")}},
+		{"upper-case colors and transmissions", "Color,Trans", "RACE RED,8-SPEED AUTOMATIC",
+			api.VehicleFields{ExtColor: new("Race Red"), Transmission: new("8-speed automatic")}},
+		{"names written as decimal numbers", "Stock,Model,Trim", "27348.0,1500.0,2.0",
+			api.VehicleFields{StockNumber: "27348", Model: new("1500"), Trim: new("2.0")}},
 		{"other systems' terms", "body_style,Drivetrain Desc,Fuel_Type", "4D Sport Utility,Four Wheel Drive,Gasoline Fuel",
 			api.VehicleFields{Body: new("SUV"), Drivetrain: new("4WD"), Fuel: new("Gasoline")}},
 		{"Type as the condition", "Type", "U", api.VehicleFields{Condition: "used"}},
@@ -87,6 +91,9 @@ func TestParseReportsRowErrors(t *testing.T) {
 	}{
 		{"a currency in the header", "Price (CAD)", "$25000", new("Price (CAD)"), "foreign_currency"},
 		{"a currency in its own column", "Price,Currency", "25000,EUR", new("Price"), "foreign_currency"},
+		{"a currency column beside a dollar sign", "Price,Currency", "25000 $,CAD", new("Price"), "foreign_currency"},
+		{"a stock number in scientific notation", "Stock", "1.20E+35", new("Stock"), "invalid"},
+		{"a model that became a date", "Model", "3-Sep", new("Model"), "invalid"},
 		{"text that is not UTF-8", "Color", "Caf\xE9", new("Color"), "invalid"},
 		{"a spreadsheet error", "Trim", "#REF!", new("Trim"), "invalid"},
 		{"an unknown disclaimer", "Disclaimer Titles", "Lease", new("Disclaimer Titles"), "unknown_disclaimer"},
@@ -124,6 +131,7 @@ func TestParseRefusesFile(t *testing.T) {
 		{"that is empty", "", nil, "no vehicles"},
 		{"that has only a header", "VIN,Price\n", nil, "no vehicles"},
 		{"without a VIN column", "Stock,Price\nA1,100", nil, "No VIN column"},
+		{"with a second table", "VIN,Price,Miles\n" + firstVIN + ",1,2\nVIN,Miles,Price", nil, "Row 3 starts a second table"},
 		{"whose VIN column is ignored", "VIN\nA", ColumnMapping{"vin": nil}, "No VIN column"},
 		{"with a mapping to a missing column", "VIN\nA", ColumnMapping{"listPrice": new("Ask")}, "no column named “Ask”"},
 		{"with a mapping of an unknown field", "VIN\nA", ColumnMapping{"status": new("VIN")}, "no field named “status”"},
@@ -154,10 +162,10 @@ func TestParseFindsHeaderByMappedVINColumn(t *testing.T) {
 
 func TestParseDescribesEachColumn(t *testing.T) {
 	require.Equal(t, []api.ImportColumn{
-		{Header: "VIN", FieldName: new("vin"), CandidateFieldName: new("vin")},
-		{Header: "Price", FieldName: new("listPrice"), CandidateFieldName: new("listPrice")},
-		{Header: "Price (2)", CandidateFieldName: new("listPrice")},
-		{Header: "Doors"},
+		{Header: "VIN", SampleValue: firstVIN, FieldName: new("vin"), CandidateFieldName: new("vin")},
+		{Header: "Price", SampleValue: "1", FieldName: new("listPrice"), CandidateFieldName: new("listPrice")},
+		{Header: "Price (2)", SampleValue: "2", CandidateFieldName: new("listPrice")},
+		{Header: "Doors", SampleValue: "4"},
 	}, parseOneRow(t, Options{}, "Price,Price,Doors", "1,2,4").Columns)
 }
 

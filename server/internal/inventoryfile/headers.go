@@ -124,7 +124,11 @@ func newHeaderPredicate(mapping ColumnMapping) func(cells []string) bool {
 			if header := mapping[FieldVIN]; header != nil {
 				return foldHeader(cell) == foldHeader(*header)
 			}
-			return matchesByHeader[foldHeader(cell)].fieldName == FieldVIN
+			return isVINHeader(cell)
 		})
 	}
+}
+
+func isVINHeader(text string) bool {
+	return matchesByHeader[foldHeader(text)].fieldName == FieldVIN
 }

@@ -3,9 +3,9 @@ package inventoryfile
 import (
 	"cmp"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"lotside/internal/api"
 	"lotside/internal/calendar"
@@ -20,6 +20,9 @@ var (
 		code:    "invalid",
 		message: "This row has more cells than there are columns. Check for a comma in a value that has no quotes around it.",
 	}
+
+	// unitlessNumberPattern allows a dollar sign, which does not say whose dollars are meant.
+	unitlessNumberPattern = regexp.MustCompile(`\d[. $]*$`)
 )
 
 // rowParser holds what is the same for each row of one file.
@@ -27,7 +30,6 @@ type rowParser struct {
 	options        Options
 	location       api.Location
 	today          calendar.Date
-	columnCount    int
 	columnsByField map[string]*column
 	photoColumns   []*column
 	// dayFirstRows holds, for each date field that cannot be month first, a row that shows it.
@@ -39,7 +41,6 @@ func newRowParser(table spreadsheet.Table, columns []*column, options Options, l
 		options:        options,
 		location:       location,
 		today:          today,
-		columnCount:    len(table.Header),
 		columnsByField: map[string]*column{},
 		photoColumns:   listPhotoColumns(columns),
 		dayFirstRows:   map[string]spreadsheet.Row{},
@@ -58,7 +59,7 @@ func newRowParser(table spreadsheet.Table, columns []*column, options Options, l
 
 func (parser *rowParser) parseRow(cells spreadsheet.Row) Row {
 	row := Row{Number: cells.Number, VIN: fmt.Sprintf("%.40s", vin.Normalize(parser.getText(cells, FieldVIN)))}
-	if len(cells.Cells) > parser.columnCount {
+	if cells.HasExtraCells {
 		row.addError(nil, errExtraCells)
 		return row
 	}
@@ -141,7 +142,7 @@ func (parser *rowParser) getTextWithUnit(cells spreadsheet.Row, fieldName string
 	text := parser.getText(cells, fieldName)
 	var unitFieldName string
 	switch {
-	case text == "" || strings.TrimRightFunc(text, unicode.IsDigit) == text:
+	case !unitlessNumberPattern.MatchString(text):
 		return text
 	case fieldName == "mileage":
 		unitFieldName = fieldMileageUnit

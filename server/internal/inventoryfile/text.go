@@ -1,7 +1,6 @@
 package inventoryfile
 
 import (
-	"cmp"
 	"fmt"
 	"regexp"
 	"slices"
@@ -13,7 +12,6 @@ import (
 
 	"lotside/internal/api"
 	"lotside/internal/csvcell"
-	"lotside/internal/spreadsheet"
 	"lotside/internal/vocabulary"
 )
 
@@ -22,7 +20,11 @@ const maxURLLength = 2000
 var (
 	emptyMarkers            = []string{"NULL", "N/A", "#N/A", "NaN", "-", "--"}
 	spreadsheetErrorPattern = regexp.MustCompile(`^#(REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|#+)$`)
-	urlStartPattern         = regexp.MustCompile(`(?i)(?:^|[\s|,;])https?://`)
+	// convertedTextPattern matches what a spreadsheet makes of the stock number 12E34 or a Saab 9-3.
+	convertedTextPattern = regexp.MustCompile(`^\d(\.\d+)?E\+\d+$|^\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$`)
+	// zeroFractionPattern matches the model 1500 written as 1500.0, and not the trim 2.0.
+	zeroFractionPattern = regexp.MustCompile(`^(\d{2,})\.0+$`)
+	urlStartPattern     = regexp.MustCompile(`(?i)(?:^|[\s|,;])https?://`)
 
 	conditions = vocabulary.NewSynonyms(map[string][]string{
 		string(api.ConditionNew):       {"N"},
@@ -51,6 +53,8 @@ func cleanCell(cell string) string {
 		switch {
 		case character == '\n' || character == '\t':
 			return character
+		case character == '\r':
+			return '\n'
 		case unicode.IsSpace(character):
 			return ' '
 		case unicode.IsControl(character) || character == '\uFEFF' || character == '\u200B':
@@ -58,7 +62,7 @@ func cleanCell(cell string) string {
 		default:
 			return character
 		}
-	}, spreadsheet.NormalizeLineEnds(cell))
+	}, strings.ReplaceAll(cell, "\r\n", "\n"))
 	text = strings.TrimSpace(text)
 	// Exports write ="00710" to make Excel keep the zeros.
 	if quoted, isFormula := strings.CutPrefix(text, `="`); isFormula && strings.HasSuffix(quoted, `"`) {
@@ -86,27 +90,18 @@ func parseLongText(text string) (string, *cellError) {
 }
 
 func parseShortText(text string) (string, *cellError) {
-	return parseLongText(collapseSpaces(width.Fold.String(text)))
-}
-
-func parseMake(text string) (string, *cellError) {
-	name, err := parseShortText(text)
-	return vocabulary.FormatMake(name), err
-}
-
-func parseModelName(text string) (string, *cellError) {
-	name, err := parseShortText(text)
-	if vocabulary.HasMixedCase(name) {
-		return name, err
+	text = collapseSpaces(width.Fold.String(text))
+	if convertedTextPattern.MatchString(text) {
+		return "", newCellError("invalid", text, "was turned into a number or a date by a spreadsheet. Format the column as Text and retype it.")
 	}
-	return vocabulary.FormatModelName(name), err
+	return parseLongText(zeroFractionPattern.ReplaceAllString(text, "$1"))
 }
 
-// newTermParser returns a parser that translates a known synonym and keeps any other text.
-func newTermParser(synonyms vocabulary.Synonyms) cellParser[string] {
+// newNameParser returns a parser of short text that spells it with format.
+func newNameParser(format func(name string) string) cellParser[string] {
 	return func(text string) (string, *cellError) {
 		name, err := parseShortText(text)
-		return cmp.Or(synonyms.FindTerm(name), name), err
+		return format(name), err
 	}
 }
 

@@ -1,11 +1,12 @@
 package spreadsheet
 
 import (
+	"bufio"
+	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
 	"io"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -20,30 +21,13 @@ const (
 	maxRecordBytes = 256 << 10
 )
 
-var (
-	lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
-	vinFieldPattern = regexp.MustCompile(`^[\s"]*[0-9A-Za-z]{13}\d{4}[\s"]*$`)
-)
-
-// NormalizeLineEnds returns text with a line feed for each line end.
-func NormalizeLineEnds(text string) string {
-	if !strings.Contains(text, "\r") {
-		return text
-	}
-	return lineEndReplacer.Replace(text)
-}
-
 func readDelimitedText(content []byte, isHeader HeaderPredicate) (Table, error) {
-	decoded, _, err := transform.Bytes(unicode.BOMOverride(unicode.UTF8.NewDecoder()), content)
-	if err != nil {
-		return Table{}, fmt.Errorf("decode text: %w", err)
-	}
-	text := NormalizeLineEnds(string(decoded))
-	reader := newRecordReader(text, findSeparator(text, isHeader))
+	reader := newRecordReader(content, findSeparator(content, isHeader))
 	builder := tableBuilder{isHeader: isHeader}
 	for {
 		row, err := reader.readRow()
 		if errors.Is(err, io.EOF) {
+			markExtraCells(builder.table.Rows, builder.rowWidths, builder.headerWidth)
 			return builder.getTable()
 		}
 		if err != nil {
@@ -58,11 +42,23 @@ func readDelimitedText(content []byte, isHeader HeaderPredicate) (Table, error) 
 	}
 }
 
+// markExtraCells marks the rows that are wider than the header, except by empty cells that every
+// row has: some systems end each row with a separator.
+func markExtraCells(rows []Row, rowWidths []int, headerWidth int) {
+	if len(rows) == 0 {
+		return
+	}
+	expectedWidth := max(headerWidth, slices.Min(rowWidths))
+	for index, row := range rows {
+		rows[index].HasExtraCells = len(row.Cells) > headerWidth || rowWidths[index] > expectedWidth
+	}
+}
+
 // findSeparator returns the separator that gives the widest header.
-func findSeparator(text string, isHeader HeaderPredicate) rune {
+func findSeparator(content []byte, isHeader HeaderPredicate) rune {
 	bestSeparator, bestColumnCount := ',', 0
 	for _, separator := range separators {
-		reader := newRecordReader(text, separator)
+		reader := newRecordReader(content, separator)
 		for range maxHeaderRowNumber {
 			row, err := reader.readRow()
 			if err != nil {
@@ -76,6 +72,28 @@ func findSeparator(text string, isHeader HeaderPredicate) rune {
 	return bestSeparator
 }
 
+// lineFeedReader turns each lone carriage return, which encoding/csv does not take for a line end,
+// into a line feed.
+type lineFeedReader struct {
+	source *bufio.Reader
+}
+
+func (reader lineFeedReader) Read(buffer []byte) (int, error) {
+	for index := range buffer {
+		character, err := reader.source.ReadByte()
+		if err != nil {
+			return index, err
+		}
+		if character == '\r' {
+			if next, _ := reader.source.Peek(1); string(next) != "\n" {
+				character = '\n'
+			}
+		}
+		buffer[index] = character
+	}
+	return len(buffer), nil
+}
+
 type recordReader struct {
 	// source bounds one record, since encoding/csv allocates 40 bytes for each separator in it.
 	source  *io.LimitedReader
@@ -84,8 +102,9 @@ type recordReader struct {
 	quotedLineCount int
 }
 
-func newRecordReader(text string, separator rune) *recordReader {
-	source := &io.LimitedReader{R: strings.NewReader(text)}
+func newRecordReader(content []byte, separator rune) *recordReader {
+	text := transform.NewReader(bytes.NewReader(content), unicode.BOMOverride(unicode.UTF8.NewDecoder()))
+	source := &io.LimitedReader{R: lineFeedReader{bufio.NewReader(text)}}
 	records := csv.NewReader(source)
 	records.Comma = separator
 	records.FieldsPerRecord = -1
@@ -121,7 +140,7 @@ func containsOtherRows(row Row, separator rune, columnCount int) bool {
 		_, continuation, _ := strings.Cut(cell, "\n")
 		for line := range strings.Lines(continuation) {
 			fields := strings.Split(line, string(separator))
-			if len(fields) >= columnCount && slices.ContainsFunc(fields, vinFieldPattern.MatchString) {
+			if len(fields) >= columnCount && containsVIN(fields) {
 				return true
 			}
 		}

@@ -24,18 +24,19 @@ func TestReadTableGivesSameCellsForEachSavedForm(t *testing.T) {
 	utf16Text, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String("VIN\tTrim\tColor\r\nA\t\tCafé, dark")
 	require.NoError(t, err)
 	for name, content := range map[string]string{
-		"commas":                 "VIN,Trim,Color\nA,,\"Café, dark\"\n",
-		"semicolons":             "VIN;Trim;Color\nA;;Café, dark",
-		"tabs":                   "VIN\tTrim\tColor\nA\t\tCafé, dark",
-		"pipes":                  "VIN|Trim|Color\nA||Café, dark",
-		"byte order mark":        "\uFEFF\"VIN\";Trim;Color\nA;;Café, dark",
-		"Excel's Unicode text":   utf16Text,
-		"carriage returns":       "VIN;Trim;Color\rA;;Café, dark\r",
-		"space after separators": "VIN, Trim, Color\nA, , \"Café, dark\"",
-		"separator line":         "sep=;\nVIN;Trim;Color\nA;;Café, dark",
-		"title rows":             "Stock, by age, VIN order\n\nVIN;Trim;Color\nA;;Café, dark",
-		"empty rows and columns": "VIN;Trim;Color;\n;;;\n  \nA;;Café, dark;\n;;;\n",
-		"repeated header":        "VIN;Trim;Color\nA;;Café, dark\nVIN;Trim;Color",
+		"commas":                  "VIN,Trim,Color\nA,,\"Café, dark\"\n",
+		"semicolons":              "VIN;Trim;Color\nA;;Café, dark",
+		"tabs":                    "VIN\tTrim\tColor\nA\t\tCafé, dark",
+		"pipes":                   "VIN|Trim|Color\nA||Café, dark",
+		"byte order mark":         "\uFEFF\"VIN\";Trim;Color\nA;;Café, dark",
+		"Excel's Unicode text":    utf16Text,
+		"carriage returns":        "VIN;Trim;Color\rA;;Café, dark\r",
+		"space after separators":  "VIN, Trim, Color\nA, , \"Café, dark\"",
+		"separator line":          "sep=;\nVIN;Trim;Color\nA;;Café, dark",
+		"title rows":              "Stock, by age, VIN order\n\nVIN;Trim;Color\nA;;Café, dark",
+		"a title with a VIN cell": "Sorted by;VIN\nStore;North\nVIN;Trim;Color\nA;;Café, dark",
+		"empty rows and columns":  "VIN;Trim;Color;\n;;;\n  \nA;;Café, dark;\n;;;\n",
+		"repeated header":         "VIN;Trim;Color\nA;;Café, dark\nVIN;Trim;Color",
 	} {
 		t.Run(name, func(t *testing.T) {
 			rows := readRows(t, content)
@@ -49,7 +50,7 @@ func TestReadTableGivesSameCellsForEachSavedForm(t *testing.T) {
 func TestReadTableNumbersRowsAsSpreadsheetDoes(t *testing.T) {
 	actual := readRows(t, "VIN,Note\nA,\"two\nlines\"\n\nB,one")
 
-	require.Equal(t, []Row{{2, []string{"A", "two\nlines"}}, {4, []string{"B", "one"}}}, actual)
+	require.Equal(t, []Row{{Number: 2, Cells: []string{"A", "two\nlines"}}, {Number: 4, Cells: []string{"B", "one"}}}, actual)
 }
 
 func TestReadTableKeepsUnquotedInchMark(t *testing.T) {
@@ -74,4 +75,26 @@ func TestReadTableRefusesText(t *testing.T) {
 			require.ErrorContains(t, err, testCase.expectedMessage)
 		})
 	}
+}
+
+func TestReadTableMarksRowsWithExtraCells(t *testing.T) {
+	for _, testCase := range []struct {
+		name, content string
+		expected      bool
+	}{
+		{"a value past the header", "VIN,Price\nA,24,920\nB,900", true},
+		{"an empty cell pushed past the header", "VIN,Price,Miles\nA,24,920,\nB,900,", true},
+		{"a separator at the end of every row", "VIN,Price\nA,24920,\nB,900,", false},
+		{"a note in a column that has no name", "VIN,Price,\nA,24920,on hold\nB,900,", false},
+	} {
+		t.Run(testCase.name, func(t *testing.T) {
+			require.Equal(t, testCase.expected, readRows(t, testCase.content)[0].HasExtraCells)
+		})
+	}
+}
+
+func TestReadTableKeepsVehiclesAboveWiderHeader(t *testing.T) {
+	actual := readRows(t, "VIN\n1HGCM82633A004352\nVIN,Price\nB,900")
+
+	require.Equal(t, []string{"1HGCM82633A004352"}, actual[0].Cells)
 }

@@ -4,6 +4,7 @@ package spreadsheet
 import (
 	"bytes"
 	"errors"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -33,6 +34,8 @@ var (
 	errLegacyWorkbook = apperror.UnsupportedMedia(
 		"This is an older or password-protected Excel file. Save it as .xlsx or CSV with no password.")
 
+	vinCellPattern = regexp.MustCompile(`^[\s"]*[0-9A-Za-z]{13}\d{4}[\s"]*$`)
+
 	zipSignature            = []byte("PK\x03\x04")
 	legacyWorkbookSignature = []byte("\xD0\xCF\x11\xE0")
 )
@@ -41,6 +44,8 @@ var (
 type Row struct {
 	Number int
 	Cells  []string
+	// HasExtraCells means that a stray separator may have moved cells to the right.
+	HasExtraCells bool
 }
 
 // GetCell returns "" for an index past the row's end.
@@ -62,7 +67,7 @@ type Table struct {
 // HeaderPredicate reports whether cells are the header of the table to read.
 type HeaderPredicate func(cells []string) bool
 
-// ReadTable returns the table that starts at the first row that satisfies isHeader. Apart from
+// ReadTable returns the table below the row that satisfies isHeader. Apart from
 // ErrNoHeader, its errors are refusals to show to the user.
 func ReadTable(content []byte, isHeader HeaderPredicate) (Table, error) {
 	switch {
@@ -77,13 +82,17 @@ func ReadTable(content []byte, isHeader HeaderPredicate) (Table, error) {
 
 // tableBuilder collects rows in order, and stops at the first one that passes a limit.
 type tableBuilder struct {
-	isHeader  HeaderPredicate
-	table     Table
-	cellCount int
-	byteCount int
+	isHeader HeaderPredicate
+	table    Table
+	// headerWidth and rowWidths count trailing empty cells too.
+	headerWidth int
+	rowWidths   []int
+	cellCount   int
+	byteCount   int
 }
 
 func (builder *tableBuilder) addRow(number int, cells []string) error {
+	width := len(cells)
 	for len(cells) > 0 && strings.TrimSpace(cells[len(cells)-1]) == "" {
 		cells = cells[:len(cells)-1]
 	}
@@ -99,15 +108,28 @@ func (builder *tableBuilder) addRow(number int, cells []string) error {
 		return errTooManyRows
 	case table.Header == nil && number > maxHeaderRowNumber:
 		return ErrNoHeader
-	case table.Header == nil && builder.isHeader(cells):
-		table.Header = slices.Clone(cells)
+	case number <= maxHeaderRowNumber && builder.isBetterHeader(cells):
+		table.Header, builder.headerWidth = slices.Clone(cells), width
+		table.Rows, builder.rowWidths = nil, nil
 	case table.Header != nil && len(cells) > 0 && !slices.Equal(cells, table.Header):
 		table.Rows = append(table.Rows, Row{Number: number, Cells: slices.Clone(cells)})
+		builder.rowWidths = append(builder.rowWidths, width)
 	}
 	if len(table.Rows) > MaxRowCount {
 		return errTooManyRows
 	}
 	return nil
+}
+
+// isBetterHeader lets a wider row replace a title that only resembles a header, such as
+// "Sorted by, VIN", as long as that discards no vehicle.
+func (builder *tableBuilder) isBetterHeader(cells []string) bool {
+	return len(cells) > len(builder.table.Header) && builder.isHeader(cells) &&
+		!slices.ContainsFunc(builder.table.Rows, func(row Row) bool { return containsVIN(row.Cells) })
+}
+
+func containsVIN(cells []string) bool {
+	return slices.ContainsFunc(cells, vinCellPattern.MatchString)
 }
 
 func (builder *tableBuilder) getTable() (Table, error) {

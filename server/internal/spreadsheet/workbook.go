@@ -1,7 +1,6 @@
 package spreadsheet
 
 import (
-	"archive/zip"
 	"bytes"
 	"errors"
 	"regexp"
@@ -13,29 +12,19 @@ import (
 	"lotside/internal/apperror"
 )
 
-const (
-	maxUnzippedBytes = 100 << 20
-	// maxBufferedPartBytes bounds the XML that excelize parses whole. It streams larger sheets and
-	// shared strings from temporary files.
-	maxBufferedPartBytes = 4 << 20
-	// Real sheets compress about tenfold. The ratio of a small part does not matter.
-	maxCompressionRatio = 100
-	smallPartBytes      = 64 << 10
-	// significantDigitCount is the precision of Excel's numbers. Later digits are binary noise.
-	significantDigitCount = 15
-)
+// significantDigitCount is the precision of Excel's numbers. Later digits are binary noise.
+const significantDigitCount = 15
 
 var (
 	errDamagedWorkbook = apperror.UnsupportedMedia("This isn't a readable Excel workbook. Save it again as .xlsx or CSV.")
 
-	unboundedPartPattern = regexp.MustCompile(`(?i)^xl/(worksheets/sheet|sharedStrings\.xml$|media/)`)
-	shownDatePattern     = regexp.MustCompile(`(?i)^\d{1,4}[-/]\d{1,2}\b|^\d\d?\.\d\d?\.\d\d|\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`)
-	shownAmountPattern   = regexp.MustCompile(`^[\s$(-]*[1-9][\d,.]*(E\+\d+)?[\s)]*$`)
+	shownDatePattern   = regexp.MustCompile(`(?i)^\d{1,4}[-/]\d{1,2}\b|^\d\d?\.\d\d?\.\d\d|\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`)
+	shownAmountPattern = regexp.MustCompile(`^[\s$(-]*[1-9][\d,.]*(E\+\d+)?[\s)]*$`)
 )
 
 // readWorkbook reads the first visible sheet that has a header.
 func readWorkbook(content []byte, isHeader HeaderPredicate) (Table, error) {
-	if err := checkUnzippedSize(content); err != nil {
+	if err := checkArchive(content); err != nil {
 		return Table{}, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content),
@@ -62,25 +51,6 @@ func readWorkbook(content []byte, isHeader HeaderPredicate) (Table, error) {
 	return Table{}, ErrNoHeader
 }
 
-// checkUnzippedSize reads only the declared sizes, which archive/zip enforces when it decompresses.
-func checkUnzippedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return errDamagedWorkbook
-	}
-	remainingBytes := uint64(maxUnzippedBytes)
-	for _, part := range archive.File {
-		size := part.UncompressedSize64
-		isOvercompressed := size > smallPartBytes && size/maxCompressionRatio > part.CompressedSize64
-		isTooLargeToParse := size > maxBufferedPartBytes && !unboundedPartPattern.MatchString(part.Name)
-		if size > remainingBytes || isOvercompressed || isTooLargeToParse {
-			return errTooMuchContent
-		}
-		remainingBytes -= size
-	}
-	return nil
-}
-
 // readSheet iterates the sheet twice in step, for each cell's shown text and its stored value.
 func readSheet(workbook *excelize.File, sheetName string, isHeader HeaderPredicate) (Table, error) {
 	properties, propertiesErr := workbook.GetWorkbookProps()
@@ -93,11 +63,16 @@ func readSheet(workbook *excelize.File, sheetName string, isHeader HeaderPredica
 	uses1904Dates := properties.Date1904 != nil && *properties.Date1904
 
 	builder := tableBuilder{isHeader: isHeader}
+	paddedCellCount := 0
 	for rowNumber := 1; shownRows.Next() && storedRows.Next(); rowNumber++ {
 		shownCells, shownErr := shownRows.Columns()
 		cells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
 		if errors.Join(shownErr, storedErr) != nil {
 			return Table{}, errDamagedWorkbook
+		}
+		// excelize pads a row up to its last value, so a blank far to the right costs time too.
+		if paddedCellCount += len(cells); paddedCellCount > maxCellCount {
+			return Table{}, errTooMuchContent
 		}
 		for index := range min(len(cells), len(shownCells)) {
 			cells[index] = chooseCellText(shownCells[index], cells[index], uses1904Dates)

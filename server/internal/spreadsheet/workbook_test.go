@@ -1,8 +1,7 @@
 package spreadsheet
 
 import (
-	"archive/zip"
-	"bytes"
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -45,7 +44,7 @@ func TestReadTableReadsFormattedCells(t *testing.T) {
 		t.Run(testCase.name, func(t *testing.T) {
 			content := encodeWorkbook(t, newWorkbook(t, testCase.value, testCase.numberFormat))
 
-			require.Equal(t, []Row{{2, []string{testCase.expected}}}, readRows(t, content))
+			require.Equal(t, []Row{{Number: 2, Cells: []string{testCase.expected}}}, readRows(t, content))
 		})
 	}
 }
@@ -66,27 +65,7 @@ func TestReadTableSkipsSheetWithoutHeader(t *testing.T) {
 	actual, err := ReadTable(encodeWorkbook(t, workbook), hasVINCell)
 
 	require.NoError(t, err)
-	require.Equal(t, Table{Header: []string{"VIN"}, Rows: []Row{{5, []string{"A"}}}, SheetName: "Stock"}, actual)
-}
-
-func TestReadTableRefusesWorkbookByDeclaredSize(t *testing.T) {
-	for name, part := range map[string]zip.FileHeader{
-		"a sheet past the total limit": {Name: "xl/worksheets/sheet1.xml", UncompressedSize64: 101 << 20, CompressedSize64: 10 << 20},
-		"an overcompressed sheet":      {Name: "xl/worksheets/sheet1.xml", UncompressedSize64: 50 << 20, CompressedSize64: 50 << 10},
-		"styles too large to parse":    {Name: "xl/styles.xml", UncompressedSize64: 5 << 20, CompressedSize64: 1 << 20},
-	} {
-		t.Run(name, func(t *testing.T) {
-			var content bytes.Buffer
-			archive := zip.NewWriter(&content)
-			_, err := archive.CreateRaw(&part)
-			require.NoError(t, err)
-			require.NoError(t, archive.Close())
-
-			_, err = ReadTable(content.Bytes(), hasVINCell)
-
-			require.Equal(t, errTooMuchContent, err)
-		})
-	}
+	require.Equal(t, Table{Header: []string{"VIN"}, Rows: []Row{{Number: 5, Cells: []string{"A"}}}, SheetName: "Stock"}, actual)
 }
 
 func TestReadTableRefusesTruncatedWorkbook(t *testing.T) {
@@ -101,4 +80,19 @@ func TestReadTableRefusesLegacyWorkbook(t *testing.T) {
 	_, err := ReadTable([]byte("\xD0\xCF\x11\xE0\xA1\xB1\x1A\xE1"), hasVINCell)
 
 	require.Equal(t, errLegacyWorkbook, err)
+}
+
+func TestReadTableRefusesSheetPaddedToLastColumn(t *testing.T) {
+	workbook := excelize.NewFile()
+	writer, err := workbook.NewStreamWriter("Sheet1")
+	require.NoError(t, err)
+	require.NoError(t, writer.SetRow("A1", []any{"VIN"}))
+	for rowNumber := 2; rowNumber < 300; rowNumber++ {
+		require.NoError(t, writer.SetRow(fmt.Sprint("XFD", rowNumber), []any{" "}))
+	}
+	require.NoError(t, writer.Flush())
+
+	_, err = ReadTable(encodeWorkbook(t, workbook), hasVINCell)
+
+	require.Equal(t, errTooMuchContent, err)
 }

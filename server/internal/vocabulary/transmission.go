@@ -2,6 +2,8 @@ package vocabulary
 
 import (
 	"fmt"
+	"regexp"
+	"strconv"
 	"strings"
 )
 
@@ -18,6 +20,21 @@ var TransmissionStyles = NewSynonyms(map[string][]string{
 	Manual:    {},
 	CVT:       {"Continuously Variable Transmission", "Electronic Continuously Variable"},
 })
+
+// transmissionPattern captures an optional gear count, and the rest of the name.
+var transmissionPattern = regexp.MustCompile(`(?is)^(?:(\d\d?)[- ]?(?:speed|spd) )?(.*)$`)
+
+// TranslateTransmission returns a name such as "8 SPD AUTO" in the form of FormatTransmission. A
+// name that says more keeps its words.
+func TranslateTransmission(name string) string {
+	match := transmissionPattern.FindStringSubmatch(name)
+	style := TransmissionStyles.FindTerm(match[2])
+	if style == "" {
+		return RestoreCase(name)
+	}
+	gearCount, _ := strconv.Atoi(match[1])
+	return FormatTransmission(style, gearCount)
+}
 
 // FormatTransmission returns a text such as "8-speed automatic". gearCount is 0 when unknown.
 func FormatTransmission(style string, gearCount int) string {

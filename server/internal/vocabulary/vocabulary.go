@@ -3,6 +3,7 @@
 package vocabulary
 
 import (
+	"cmp"
 	"strings"
 	"unicode"
 )
@@ -42,6 +43,20 @@ func NewSynonyms(spellingsByTerm map[string][]string) Synonyms {
 		}
 	}
 	return synonyms
+}
+
+// NewSpellings indexes terms that have no synonyms, to find their letter case.
+func NewSpellings(terms ...string) Synonyms {
+	synonyms := Synonyms{}
+	for _, term := range terms {
+		synonyms[FoldName(term)] = term
+	}
+	return synonyms
+}
+
+// TranslateName returns the term that name spells, or else name with its case restored.
+func (synonyms Synonyms) TranslateName(name string) string {
+	return cmp.Or(synonyms.FindTerm(name), RestoreCase(name))
 }
 
 // FindTerm returns the term that the whole of text spells, or "".
