@@ -9,12 +9,14 @@
 
 const FILE_TIMEOUT_MS = 5 * 60_000;
 
-async function postImportFile(client, locationId, uploadPart, options, dryRun) {
+async function postImportFile(client, locationId, file, options, dryRun) {
   const form = new FormData();
   form.append('columnMapping', JSON.stringify(options.columnMapping));
   form.append('pricesIncludeDocFee', String(options.pricesIncludeDocFee));
   form.append('checkDigitOverride', String(options.checkDigitOverride));
-  form.append('file', uploadPart);
+  // React Native percent-encodes the filename of a file part.
+  form.append('fileName', file.name);
+  form.append('file', file.uploadPart);
   const response = await client.post(`/locations/${locationId}/imports`, form, {
     params: { dryRun },
     timeout: FILE_TIMEOUT_MS,
@@ -26,16 +28,16 @@ async function postImportFile(client, locationId, uploadPart, options, dryRun) {
  * @param {ImportOptions} options
  * @returns {Promise<Schemas['ImportPreview']>}
  */
-export function previewImport(client, locationId, uploadPart, options) {
-  return postImportFile(client, locationId, uploadPart, options, true);
+export function previewImport(client, locationId, file, options) {
+  return postImportFile(client, locationId, file, options, true);
 }
 
 /**
  * @param {ImportOptions} options
  * @returns {Promise<Schemas['StartedImport']>}
  */
-export function startImport(client, locationId, uploadPart, options) {
-  return postImportFile(client, locationId, uploadPart, options, false);
+export function startImport(client, locationId, file, options) {
+  return postImportFile(client, locationId, file, options, false);
 }
 
 /** @returns {Promise<Schemas['ImportProgress']>} */

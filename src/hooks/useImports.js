@@ -10,7 +10,11 @@ import { useCurrentLocation } from './useCurrentLocation';
 
 const POLL_INTERVAL_MS = 1000;
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
-const DEFAULT_OPTIONS = { columnMapping: {}, pricesIncludeDocFee: false, checkDigitOverride: false };
+const DEFAULT_OPTIONS = {
+  columnMapping: {},
+  pricesIncludeDocFee: false,
+  checkDigitOverride: false,
+};
 
 export function useRecentImports() {
   const client = useApiClient();
@@ -43,7 +47,7 @@ export function useImportDraft({ onStarted }) {
   const [draft, setDraft] = useState(null);
 
   async function loadPreview(file, options) {
-    const preview = await previewImport(client, location.id, file.uploadPart, options);
+    const preview = await previewImport(client, location.id, file, options);
     return { file, options, preview };
   }
 
@@ -61,12 +65,13 @@ export function useImportDraft({ onStarted }) {
 
   const optionChange = useMutation({
     mutationFn: (changes) => loadPreview(draft.file, { ...draft.options, ...changes }),
-    onSuccess: (changed) => setDraft((current) => (current?.file === changed.file ? changed : current)),
+    onSuccess: (changed) =>
+      setDraft((current) => (current?.file === changed.file ? changed : current)),
     gcTime: 0,
   });
 
   const submission = useMutation({
-    mutationFn: () => startImport(client, location.id, draft.file.uploadPart, draft.options),
+    mutationFn: () => startImport(client, location.id, draft.file, draft.options),
     onSuccess: ({ importId }) => {
       setDraft(null);
       onStarted(importId);

@@ -39,7 +39,7 @@ func bindImportUpload(c *gin.Context, file multipart.File, fileName string) (imp
 	pricesIncludeDocFee, docFeeErr := parseFormBoolean(c, "pricesIncludeDocFee")
 	checkDigitOverride, overrideErr := parseFormBoolean(c, "checkDigitOverride")
 	return importer.Upload{
-		FileName:            fileName,
+		FileName:            c.DefaultPostForm("fileName", fileName),
 		Content:             file,
 		ColumnMapping:       c.PostForm("columnMapping"),
 		PricesIncludeDocFee: pricesIncludeDocFee,

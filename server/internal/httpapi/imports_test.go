@@ -68,6 +68,15 @@ func TestCreateImportRunsInBackground(t *testing.T) {
 	}, testutil.Timeout, testutil.PollInterval)
 }
 
+func TestCreateImportTakesNameFromFileNamePart(t *testing.T) {
+	fixture := newImportFixture(t)
+	fixture.postFile(t, "", map[string]string{"fileName": "Stock Jan 8.csv"})
+
+	response := fixture.Call(t, http.MethodGet, fixture.locationPath+"/imports", fixture.adminToken, nil)
+
+	require.Equal(t, "Stock Jan 8.csv", apitest.Decode[api.ImportList](t, response, http.StatusOK).Items[0].FileName)
+}
+
 func TestGetImportRefusesSalesManager(t *testing.T) {
 	fixture := newImportFixture(t)
 
