@@ -102,7 +102,7 @@ func TestParsePhotoURLsSplitsOnlyBetweenURLs(t *testing.T) {
 
 // MergeFields relies on this property.
 func FuzzParsedValueParsesAgainUnchanged(f *testing.F) {
-	for _, cell := range []string{"$24,920 ", "7560 km", "1.234,5", "6/5/25", "45813", "CPO", "4D Sport Utility", "1e12"} {
+	for _, cell := range []string{"$24,920 ", "7560 km", "1.234,5", "6/5/25", "45813", "CPO", "4D Sport Utility", "1e12", "3-SEP", "1500.0", "8 spd auto", "BIG HORN 4X4"} {
 		f.Add(cell)
 	}
 	f.Fuzz(func(t *testing.T, cell string) {

@@ -21,7 +21,7 @@ var (
 	emptyMarkers            = []string{"NULL", "N/A", "#N/A", "NaN", "-", "--"}
 	spreadsheetErrorPattern = regexp.MustCompile(`^#(REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|#+)$`)
 	// convertedTextPattern matches what a spreadsheet makes of the stock number 12E34 or a Saab 9-3.
-	convertedTextPattern = regexp.MustCompile(`^\d(\.\d+)?E\+\d+$|^\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$`)
+	convertedTextPattern = regexp.MustCompile(`(?i)^\d(\.\d+)?E\+\d+$|^\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$`)
 	// zeroFractionPattern matches the model 1500 written as 1500.0, and not the trim 2.0.
 	zeroFractionPattern = regexp.MustCompile(`^(\d{2,})\.0+$`)
 	urlStartPattern     = regexp.MustCompile(`(?i)(?:^|[\s|,;])https?://`)
