@@ -30,6 +30,16 @@ test('an invited person joins through the mailed link with the chosen role', asy
   await expect(page.getByText('Sales managerYour role at Northgate Motors')).toBeVisible();
 });
 
+test('an open Team screen shows a new member', async ({ openApp, createUser }) => {
+  const { page } = await openApp();
+  await openDrawerDestination(page, 'Team');
+  await expect(page.getByText('1 member')).toBeVisible();
+
+  await createUser({ role: 'inventory' });
+
+  await expect(page.getByText('Test Specialist')).toBeVisible();
+});
+
 test("removing a member closes the store on that member's phone", async ({
   openApp,
   createUser,
@@ -64,6 +74,19 @@ test("a finance change reaches another phone's open estimate", async ({
   await clickButton(page, 'Save');
 
   await expect(managerPhone.getByTestId('payment-summary')).toContainText('$386.66');
+});
+
+test('a field that the server refuses scrolls into view', async ({ openApp }) => {
+  const { page } = await openApp();
+  await openSetting(page, 'Store details');
+  const urlField = page.getByLabel("Your website's vehicle page");
+  await urlField.fill('https://example.com/no-placeholder');
+  await page.getByLabel('Store name').click();
+  await expect(urlField).not.toBeInViewport();
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByText('Start the address with https://')).toBeInViewport();
 });
 
 test("a new item badges the What's New tab until it is opened", async ({

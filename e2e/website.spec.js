@@ -195,6 +195,27 @@ test('the location page keeps typed text when a vehicle appears', async ({
   await expect(page.getByRole('searchbox')).toHaveValue('toyo');
 });
 
+test.describe('from another origin', () => {
+  test.beforeEach(({ page, previewUrl }) => page.goto(previewUrl));
+
+  test('a script revalidates the JSON with its ETag', async ({ page, server, location }) => {
+    const status = await page.evaluate(async (url) => {
+      const { headers } = await fetch(url);
+      return (await fetch(url, { headers: { 'If-None-Match': headers.get('ETag') } })).status;
+    }, `${server.url}/public/locations/${location.id}/vehicles`);
+
+    expect(status).toBe(304);
+  });
+
+  test('an embedded location page refreshes', async ({ page, server, location, createVehicle }) => {
+    await page.setContent(`<iframe src="${server.url}/listings/${location.id}"></iframe>`);
+
+    await createVehicle({ status: 'published' });
+
+    await expect(page.frameLocator('iframe').getByText('2021 Toyota RAV4 XLE')).toBeVisible();
+  });
+});
+
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 

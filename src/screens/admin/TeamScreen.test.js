@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { respondWithError } from '../../../test/fakeApi';
 import { enterText, pressButton, pressControl } from '../../../test/interactions';
@@ -56,6 +56,20 @@ test('resends an open invitation', async () => {
   await pressButton('Resend');
 
   expect(await screen.findByText('Invitation sent again')).toBeOnTheScreen();
+});
+
+test('withdraws an invitation after confirmation', async () => {
+  const { api, team } = await renderTeam([INVITATION]);
+  api.on(`DELETE ${LOCATION_PATH}/invitations/invitation-1`, () => {
+    team.invitations = [];
+  });
+
+  await pressButton(/^invitee@example.com/);
+  await pressButton('Withdraw');
+  await screen.findByText('Withdraw this invitation?');
+  await pressButton('Withdraw');
+
+  await waitFor(() => expect(screen.queryByText('1 open invitation')).not.toBeOnTheScreen());
 });
 
 test('says that an invitation has expired', async () => {
