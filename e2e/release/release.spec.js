@@ -59,10 +59,11 @@ function exportUpdate() {
 
 const readExportedFile = (name) => readFileSync(path.join(EXPORT_DIRECTORY, name));
 
-function readBytecode(platform) {
-  const { fileMetadata } = JSON.parse(readExportedFile('metadata.json'));
-  return readExportedFile(fileMetadata[platform].bundle);
+function getBundlePath(platform) {
+  return JSON.parse(readExportedFile('metadata.json')).fileMetadata[platform].bundle;
 }
+
+const readBytecode = (platform) => readExportedFile(getBundlePath(platform));
 
 function createClient(platform) {
   return { platform, expoConfig: JSON.parse(readExportedFile('expoConfig.json')) };
@@ -134,6 +135,13 @@ for (const platform of ['ios', 'android']) {
 
     test('the bytecode is under 7 MB', () => {
       expect(readBytecode(platform).length).toBeLessThan(MAX_BYTECODE_BYTES);
+    });
+
+    test('the bundle has no module from dev/, e2e/ or test/', () => {
+      const { sources } = JSON.parse(readExportedFile(`${getBundlePath(platform)}.map`));
+
+      expect(sources).toContain('/src/device/index.js');
+      expect(sources.filter((source) => /^\/(dev|e2e|test)\//.test(source))).toEqual([]);
     });
 
     test('the bytecode has no test login and no fake', () => {
