@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import PasswordDialog from '../../components/PasswordDialog';
-import { spacing } from '../../constants/theme';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useProtectedAction } from '../../hooks/useProtectedAction';
 import { useSecurityActions } from '../../hooks/useSecurity';
 
+const ON_BADGE = { label: 'On', tone: 'success', icon: 'check' };
+const OFF_BADGE = { label: 'Off' };
 const REMOVAL_PROMPT = {
   title: 'Turn off two-step verification?',
   message: 'Your password alone will sign you in, and your recovery codes will stop working.',
@@ -34,13 +33,7 @@ export default function MfaCard({ isEnrolled }) {
   }
 
   return (
-    <Card>
-      <View style={styles.titleRow}>
-        <AppText variant="bodyStrong" role="heading">
-          Two-step verification
-        </AppText>
-        {isEnrolled ? <Badge label="On" tone="success" icon="check" /> : <Badge label="Off" />}
-      </View>
+    <Card title="Two-step verification" badge={isEnrolled ? ON_BADGE : OFF_BADGE}>
       <AppText variant="caption" color="textSecondary">
         After your password, sign-in asks for a 6-digit code from an authenticator app.
       </AppText>
@@ -54,13 +47,3 @@ export default function MfaCard({ isEnrolled }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});
