@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync } from '@testing-library/react-native';
+import { Portal } from 'react-native-paper';
 
 import UiProvider from '../src/components/UiProvider';
 
@@ -30,12 +31,14 @@ export async function renderScreen(ScreenComponent, { session, params }) {
           ref={navigationRef}
           initialState={{ routes: [{ name: 'Main' }, { name: 'Subject', params }] }}
         >
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Subject" component={ScreenComponent} />
-            {TARGET_ROUTE_NAMES.map((name) => (
-              <Stack.Screen key={name} name={name} component={BlankScreen} />
-            ))}
-          </Stack.Navigator>
+          <Portal.Host>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Subject" component={ScreenComponent} />
+              {TARGET_ROUTE_NAMES.map((name) => (
+                <Stack.Screen key={name} name={name} component={BlankScreen} />
+              ))}
+            </Stack.Navigator>
+          </Portal.Host>
         </NavigationContainer>
       </UiProvider>
     </Wrapper>,
