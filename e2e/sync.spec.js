@@ -229,7 +229,9 @@ test.describe('on two devices', () => {
       await pollVehicle(admin.api, vehicle).toMatchObject({ mileage: 50000 });
 
       await mine.goOnline();
-      await expect(mine.page.getByText('50,000 mi · by Test Manager')).toBeVisible();
+      await expect(
+        mine.page.getByRole('radio', { name: '50,000 mi, by Test Manager' }),
+      ).toBeVisible();
       await mine.page.getByRole('radio', { name: choice }).click();
       await clickButton(mine.page, 'Save choices');
 

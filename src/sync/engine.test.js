@@ -204,23 +204,26 @@ describe('drafts', () => {
   });
 
   test('discarding a create discards its photos', async () => {
-    const { createDraft, addPhotos, discardChange, engine } = await createSubject({
+    const { createDraft, addPhotos, discardChanges, engine } = await createSubject({
       isOnline: false,
     });
     await addPhotos(engine.views.getView(await createDraft(NEW_DRAFT)), ['a']);
 
-    await discardChange(engine.outbox.getChanges()[0]);
+    await discardChanges(engine.outbox.getChanges().slice(0, 1));
 
     expect(engine.outbox.getChanges()).toEqual([]);
   });
 
   test('discarding a create discards a photo that is still being resized', async () => {
-    const { createDraft, addPhotos, discardChange, engine } = await createSubject({
+    const { createDraft, addPhotos, discardChanges, engine } = await createSubject({
       isOnline: false,
     });
     const draft = engine.views.getView(await createDraft(NEW_DRAFT));
 
-    await Promise.all([addPhotos(draft, ['a']), discardChange(engine.outbox.getChanges()[0])]);
+    await Promise.all([
+      addPhotos(draft, ['a']),
+      discardChanges(engine.outbox.getChanges().slice(0, 1)),
+    ]);
 
     expect(engine.outbox.getChanges()).toEqual([]);
   });

@@ -10,6 +10,12 @@ function selectDraftChanges(changes, vehicleId) {
   );
 }
 
+/** A screen's copies of `targets` can be stale by the time that the user has answered a prompt. */
+function selectCurrentChanges(changes, targets) {
+  const targetIds = new Set(targets.map((target) => target.id));
+  return changes.filter((change) => targetIds.has(change.id));
+}
+
 /** The user's answers to conflicts and rejections. */
 export function createProblemActions({ outbox, uploadQueue, scheduler, generateUuid }) {
   function buildResendEdit({ changes, theirVehicle }, patch) {
@@ -70,21 +76,20 @@ export function createProblemActions({ outbox, uploadQueue, scheduler, generateU
     }
   }
 
-  /** Discarding a create discards the whole draft. */
-  async function discardChange({ id, type, vehicleId }) {
+  /** `targets` belong to one vehicle. Discarding a create that is still pending discards its draft. */
+  async function discardChanges(targets) {
     await uploadQueue.waitUntilIdle();
-    await outbox.commitEdit((changes) => ({
-      remove:
-        type === 'create'
-          ? selectDraftChanges(changes, vehicleId)
-          : changes.filter((change) => change.id === id),
-    }));
+    await outbox.commitEdit((changes) => {
+      const discarded = selectCurrentChanges(changes, targets);
+      const create = discarded.find((change) => change.type === 'create');
+      return { remove: create ? selectDraftChanges(changes, create.vehicleId) : discarded };
+    });
   }
 
-  async function retryChanges(shouldRetry) {
+  async function retryChanges(targets) {
     await outbox.commitEdit((changes) => ({
-      put: changes
-        .filter((change) => change.state === 'failed' && shouldRetry(change))
+      put: selectCurrentChanges(changes, targets)
+        .filter((change) => change.state === 'failed')
         .map((change) => requeueChange(change)),
     }));
     scheduler.retryNow();
@@ -93,8 +98,8 @@ export function createProblemActions({ outbox, uploadQueue, scheduler, generateU
   return {
     resolveConflict,
     keepMergeableChanges,
-    discardChange,
-    retryChange: ({ id }) => retryChanges((change) => change.id === id),
-    retryAllChanges: () => retryChanges(() => true),
+    discardChanges,
+    retryChanges,
+    retryAllChanges: () => retryChanges(outbox.getChanges()),
   };
 }

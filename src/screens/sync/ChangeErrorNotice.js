@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import AppButton from '../../components/AppButton';
 import Notice from '../../components/Notice';
 import { spacing } from '../../constants/theme';
-import { describeError, summarizeChanges } from './changeText';
+import { describeChanges, describeError } from './changeText';
 
-/** A rejected change, or one that keeps getting a server error. `onFix` replaces `onRetry`. */
-export default function ChangeErrorNotice({ change, onFix, onRetry, onDiscard }) {
-  const [{ text }] = summarizeChanges([change]);
-  const isRejected = change.state === 'failed';
+/** Changes that were rejected, or keep failing, for one reason. `onFix` replaces `onRetry`. */
+export default function ChangeErrorNotice({ changes, onFix, onRetry, onDiscard }) {
+  const [{ state, error }] = changes;
+  const isRejected = state === 'failed';
   return (
     <View style={styles.container}>
       <Notice
         tone={isRejected ? 'danger' : 'warning'}
-        title={`${isRejected ? 'Not saved' : 'Still trying'}: ${text}`}
-        message={describeError(change.error)}
+        title={`${isRejected ? 'Not saved' : 'Still trying'}: ${describeChanges(changes)}`}
+        message={describeError(error)}
       />
       <View style={styles.actions}>
         <AppButton variant="text" label="Discard" onPress={onDiscard} />

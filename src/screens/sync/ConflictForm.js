@@ -27,6 +27,16 @@ function describeTask({ isDuplicateVin, fields, theirVehicle }) {
     : 'You both entered the same values, so there is nothing to choose.';
 }
 
+function sortOverlapsFirst(fields) {
+  return [...fields].sort((first, second) => Number(second.isOverlap) - Number(first.isOverlap));
+}
+
+/** The notice above the list already names a single editor. */
+function formatOtherFieldLabel({ fieldName, updatedBy }, editorNames) {
+  const label = getFieldLabel(fieldName);
+  return editorNames.length > 1 ? `${label} · by ${updatedBy}` : label;
+}
+
 /** A field that both sides changed has no default, so nobody's edit is overwritten unseen. */
 export default function ConflictForm({ conflict, location, onSubmit, onDiscardDraft }) {
   const { isDuplicateVin, fields, theirOtherFields, theirVehicle } = conflict;
@@ -51,7 +61,7 @@ export default function ConflictForm({ conflict, location, onSubmit, onDiscardDr
           title={describeConflictCause(conflict)}
           message={describeTask(conflict)}
         />
-        {fields.map((field) => (
+        {sortOverlapsFirst(fields).map((field) => (
           <FieldComparisonCard
             key={field.fieldName}
             field={field}
@@ -67,7 +77,7 @@ export default function ConflictForm({ conflict, location, onSubmit, onDiscardDr
             {theirOtherFields.map(({ fieldName, updatedBy }) => (
               <KeyValueRow
                 key={fieldName}
-                label={`${getFieldLabel(fieldName)} · by ${updatedBy}`}
+                label={formatOtherFieldLabel({ fieldName, updatedBy }, conflict.editorNames)}
                 value={formatFieldValue(fieldName, theirVehicle[fieldName], location)}
               />
             ))}

@@ -1,7 +1,7 @@
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { useConflict } from '../../hooks/useConflict';
-import { useDiscardChange } from '../../hooks/useDiscardChange';
+import { useDiscardChanges } from '../../hooks/useDiscardChanges';
 import { useToast } from '../../hooks/useToast';
 import { returnToInventory } from '../../navigation/returnToInventory';
 import { formatVehicleTitle } from '../../utils/vehicleText';
@@ -9,7 +9,7 @@ import ConflictForm from './ConflictForm';
 
 export default function ConflictScreen({ navigation, route }) {
   const { conflict, location, resolveConflict } = useConflict(route.params.vehicleId);
-  const requestDiscard = useDiscardChange();
+  const requestDiscard = useDiscardChanges();
   const { showSuccess, showError } = useToast();
 
   async function handleSubmit(keptFieldNames) {
@@ -29,7 +29,7 @@ export default function ConflictScreen({ navigation, route }) {
   }
 
   async function handleDiscardDraft() {
-    if (await requestDiscard(conflict.changes[0])) returnToInventory(navigation);
+    if (await requestDiscard(conflict.changes)) returnToInventory(navigation);
   }
 
   return (

@@ -39,8 +39,16 @@ const PRICE_CONFLICT = { myPatch: { listPrice: 24000 }, theirPatch: { listPrice:
 test('shows both values and who made the other edit', async () => {
   await renderConflict(PRICE_CONFLICT);
 
-  expect(screen.getByText('$24,000')).toBeOnTheScreen();
-  expect(screen.getByText('$23,000 · by Sales Manager')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Keep mine, $24,000' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('radio', { name: 'Take theirs, $23,000, by Sales Manager' }),
+  ).toBeOnTheScreen();
+});
+
+test('lists a field that needs a choice first', async () => {
+  await renderConflict({ ...PRICE_CONFLICT, myPatch: { mileage: 200, listPrice: 24000 } });
+
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Keep mine, $24,000');
 });
 
 test('requires a choice for a field that both sides changed', async () => {

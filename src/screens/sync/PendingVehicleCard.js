@@ -6,16 +6,15 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
 import RemoteImage from '../../components/RemoteImage';
-import SyncStateBadge from '../../components/SyncStateBadge';
 import { radii, spacing } from '../../constants/theme';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { formatStockNumber, formatVehicleTitle } from '../../utils/vehicleText';
 import ChangeErrorNotice from './ChangeErrorNotice';
-import { describeConflictCause, summarizeChanges } from './changeText';
+import { describeConflictCause, groupChangesByError, summarizeChanges } from './changeText';
 
-/** `group` comes from usePendingChanges. Each handler but `onCompare` receives a change. */
+/** `group` comes from usePendingChanges. `onFix` gets a change; `onRetry` and `onDiscard`, a list. */
 export default function PendingVehicleCard({ group, onCompare, onFix, onRetry, onDiscard }) {
-  const { vehicle, location, changes, syncState, conflict } = group;
+  const { vehicle, location, changes, conflict } = group;
   const isCurrentLocation = useCurrentLocation().location.id === location?.id;
   const isFixable = (change) => isCurrentLocation && change.state === 'failed' && change.patch;
 
@@ -36,18 +35,17 @@ export default function PendingVehicleCard({ group, onCompare, onFix, onRetry, o
             {!isCurrentLocation && ` · ${location?.name ?? 'A store you no longer belong to'}`}
           </AppText>
         </View>
-        <SyncStateBadge syncState={syncState} />
       </View>
 
       {summarizeChanges(changes.filter(({ error }) => !error)).map(
-        ({ type, icon, text, isSending }) => (
+        ({ type, icon, text, progressText, progressColor }) => (
           <View key={type} accessible style={styles.row}>
             <Icon name={icon} size={20} />
             <AppText variant="caption" style={styles.text}>
               {text}
             </AppText>
-            <AppText variant="caption" color={isSending ? 'info' : 'textSecondary'}>
-              {isSending ? 'Sending…' : 'Waiting'}
+            <AppText variant="caption" color={progressColor}>
+              {progressText}
             </AppText>
           </View>
         ),
@@ -60,17 +58,15 @@ export default function PendingVehicleCard({ group, onCompare, onFix, onRetry, o
         </>
       )}
 
-      {changes
-        .filter(({ error }) => error)
-        .map((change) => (
-          <ChangeErrorNotice
-            key={change.id}
-            change={change}
-            onFix={isFixable(change) ? () => onFix(change) : undefined}
-            onRetry={() => onRetry(change)}
-            onDiscard={() => onDiscard(change)}
-          />
-        ))}
+      {groupChangesByError(changes).map((failures) => (
+        <ChangeErrorNotice
+          key={failures[0].id}
+          changes={failures}
+          onFix={isFixable(failures[0]) ? () => onFix(failures[0]) : undefined}
+          onRetry={() => onRetry(failures)}
+          onDiscard={() => onDiscard(failures)}
+        />
+      ))}
     </Card>
   );
 }

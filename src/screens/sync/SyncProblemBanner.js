@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import PressableOpacity from '../../components/PressableOpacity';
 import { sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useThemedStyles';
 
@@ -43,15 +44,11 @@ export default function SyncProblemBanner({ vehicle }) {
   const banner = BANNERS_BY_SYNC_STATE[syncState];
   if (!banner) return null;
   return (
-    <Pressable
+    <PressableOpacity
       role="button"
       aria-label={`${banner.message} ${banner.actionLabel}`}
       onPress={() => navigation.navigate(banner.routeName, { vehicleId })}
-      style={({ pressed }) => [
-        styles.banner,
-        { backgroundColor: colors[`${banner.tone}Surface`] },
-        pressed && styles.pressed,
-      ]}
+      style={[styles.banner, { backgroundColor: colors[`${banner.tone}Surface`] }]}
     >
       <Icon name={banner.icon} size={20} color={banner.tone} />
       <AppText variant="caption" style={styles.message}>
@@ -60,7 +57,7 @@ export default function SyncProblemBanner({ vehicle }) {
       <AppText variant="label" color={banner.tone}>
         {banner.actionLabel}
       </AppText>
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -73,6 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  pressed: { opacity: 0.7 },
   message: { flex: 1 },
 });

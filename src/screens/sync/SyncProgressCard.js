@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { radii, spacing } from '../../constants/theme';
@@ -8,21 +9,26 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { formatCount } from '../../utils/numbers';
 
 function describeNextStep({ isOnline, problemCount }) {
-  if (!isOnline) return "Saved on this device. They'll go out when you have a signal.";
+  if (!isOnline) return 'Saved on this device until you have a signal.';
   if (problemCount > 0)
     return `${problemCount} ${problemCount === 1 ? 'needs' : 'need'} your review.`;
-  return 'Keep Lotside open until they finish.';
+  return 'Keep Lotside open until sending finishes.';
 }
 
-export default function SyncProgressCard({ completedCount }) {
+export default function SyncProgressCard({ completedCount, mergeableCount, onKeepMergeable }) {
   const syncStatus = useSyncStatus();
   const totalCount = completedCount + syncStatus.pendingCount;
   const progressText = `${completedCount} of ${totalCount} done`;
   return (
-    <Card title={`${formatCount(syncStatus.pendingCount, 'change')} to send`}>
-      <AppText variant="caption" color="textSecondary">
-        {describeNextStep(syncStatus)}
-      </AppText>
+    <Card>
+      <View style={styles.header}>
+        <AppText variant="bodyStrong" role="heading" style={styles.title}>
+          {formatCount(syncStatus.pendingCount, 'change')} to send
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {progressText}
+        </AppText>
+      </View>
       <View>
         <ProgressBar
           progress={completedCount / totalCount}
@@ -30,13 +36,20 @@ export default function SyncProgressCard({ completedCount }) {
           style={styles.progressBar}
         />
       </View>
-      <AppText variant="small" color="textSecondary">
-        {progressText}
+      <AppText variant="caption" color="textSecondary">
+        {describeNextStep(syncStatus)}
+        {mergeableCount > 0 &&
+          ` On ${formatCount(mergeableCount, 'vehicle')}, nobody else changed your fields.`}
       </AppText>
+      {mergeableCount > 0 && (
+        <AppButton variant="outlined" label="Keep all with no overlap" onPress={onKeepMergeable} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   progressBar: { height: spacing.sm, borderRadius: radii.pill },
 });

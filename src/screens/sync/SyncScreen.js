@@ -3,15 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import ActionBar from '../../components/ActionBar';
 import AppButton from '../../components/AppButton';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
 import ContentColumn from '../../components/ContentColumn';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import { PRICING_FIELD_NAMES } from '../../constants/vehicleFields';
-import { useDiscardChange } from '../../hooks/useDiscardChange';
+import { useDiscardChanges } from '../../hooks/useDiscardChanges';
 import { usePendingChanges } from '../../hooks/usePendingChanges';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToast } from '../../hooks/useToast';
@@ -20,7 +18,7 @@ import PendingVehicleCard from './PendingVehicleCard';
 import SyncProgressCard from './SyncProgressCard';
 
 export default function SyncScreen({ navigation }) {
-  const requestDiscard = useDiscardChange();
+  const requestDiscard = useDiscardChanges();
   const { showError } = useToast();
   const { isOnline, syncNow } = useSyncStatus();
   const { groups, completedCount, mergeableCount, unreadableCount, ...actions } =
@@ -45,7 +43,7 @@ export default function SyncScreen({ navigation }) {
         group={group}
         onCompare={() => navigation.navigate('Conflict', { vehicleId: group.vehicleId })}
         onFix={handleFix}
-        onRetry={(change) => actions.retryChange(change).catch(showFailure)}
+        onRetry={(changes) => actions.retryChanges(changes).catch(showFailure)}
         onDiscard={requestDiscard}
       />
     </ContentColumn>
@@ -53,19 +51,11 @@ export default function SyncScreen({ navigation }) {
 
   const listHeader = (
     <ContentColumn>
-      <SyncProgressCard completedCount={completedCount} />
-      {mergeableCount > 0 && (
-        <Card title={`${formatCount(mergeableCount, 'conflict')} with no overlap`}>
-          <AppText variant="caption" color="textSecondary">
-            You and your colleagues changed different fields, so everyone&apos;s work can stay.
-          </AppText>
-          <AppButton
-            variant="outlined"
-            label="Keep all with no overlap"
-            onPress={() => actions.keepMergeableChanges().catch(showFailure)}
-          />
-        </Card>
-      )}
+      <SyncProgressCard
+        completedCount={completedCount}
+        mergeableCount={mergeableCount}
+        onKeepMergeable={() => actions.keepMergeableChanges().catch(showFailure)}
+      />
     </ContentColumn>
   );
 

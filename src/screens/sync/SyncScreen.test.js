@@ -81,6 +81,19 @@ test('"Discard" removes a rejected change after confirmation', async () => {
   expect(engine.views.getView(vehicle.id).disclaimerIds).toEqual([]);
 });
 
+test('one "Discard" removes all photos that were rejected for one reason', async () => {
+  const session = await createTestSession({ vehicles: [vehicle] });
+  session.api.on('POST /vehicles/:id/photos', () => respondWithError(422, { code: 'photo_limit' }));
+  await session.engine.photoActions.addPhotos(vehicle, ['file:///a.jpg', 'file:///b.jpg']);
+  await renderScreen(SyncScreen, { session });
+  await screen.findByText('Not saved: 2 photos');
+
+  await pressButton('Discard');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+
+  expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
 test('keeps all changes with no overlap, and leaves the overlapping ones in conflict', async () => {
   const overlapping = buildVehicle({ id: 'vehicle-2' });
   const session = await createTestSession({ vehicles: [vehicle, overlapping] });

@@ -18,13 +18,35 @@ const CHANGE_TYPES = {
   },
 };
 
-/** Returns one `{type, icon, text, isSending}` for each type among `changes`. */
+/** Names `changes`, which have one type. */
+export function describeChanges(changes) {
+  return CHANGE_TYPES[changes[0].type].describe(changes);
+}
+
+function describeProgress(changes) {
+  const hasState = (state) => changes.some((change) => change.state === state);
+  if (hasState('conflict')) return { progressText: 'Needs review', progressColor: 'warning' };
+  if (hasState('sent')) return { progressText: 'Sending…', progressColor: 'info' };
+  return { progressText: 'Waiting', progressColor: 'textSecondary' };
+}
+
+/** Returns one `{type, icon, text, progressText, progressColor}` for each type among `changes`. */
 export function summarizeChanges(changes) {
-  return Object.entries(CHANGE_TYPES).flatMap(([type, { icon, describe }]) => {
+  return Object.entries(CHANGE_TYPES).flatMap(([type, { icon }]) => {
     const matches = changes.filter((change) => change.type === type);
-    const isSending = matches.some((change) => change.state === 'sent');
-    return matches.length === 0 ? [] : { type, icon, text: describe(matches), isSending };
+    if (matches.length === 0) return [];
+    return { type, icon, text: describeChanges(matches), ...describeProgress(matches) };
   });
+}
+
+/** Returns the changes that have an error, in lists that share a type and a reason. */
+export function groupChangesByError(changes) {
+  const groupsByKey = {};
+  for (const change of changes.filter(({ error }) => error)) {
+    const key = `${change.type}/${change.error.code}`;
+    groupsByKey[key] = [...(groupsByKey[key] ?? []), change];
+  }
+  return Object.values(groupsByKey);
 }
 
 /** Returns one line for each of `fieldErrors`, which is `{fieldName: errorCode}`. */
