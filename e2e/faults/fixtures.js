@@ -42,7 +42,7 @@ export function generateUnusedVin() {
 }
 
 export function pollFrequently(getValue) {
-  return expect.poll(getValue, { intervals: [50], timeout: 120_000 });
+  return expect.poll(getValue, { intervals: [100], timeout: 120_000 });
 }
 
 export { expect };

@@ -1,5 +1,7 @@
+// Playwright's expect records a step for each call, which would dominate 1,000 schedules.
+import assert from 'node:assert/strict';
+
 import { isInStock } from '../../src/utils/vehicleText';
-import { expect } from './fixtures';
 import { PRIVATE_FIELD_NAMES, SHARED_FIELD_NAME } from './workload';
 
 const EDITED_FIELD_NAMES = [...PRIVATE_FIELD_NAMES, SHARED_FIELD_NAME];
@@ -34,13 +36,17 @@ export async function expectDeviceToMatchServer(device, location) {
   const stock = await listServerStock(device.user.api, location);
   const expected = stock.map((vehicle) => ({ ...vehicle, syncState: null }));
   const actual = device.getEngine().views.getViews().filter(isInStock);
-  expect(indexById(actual)).toEqual(indexById(expected));
+  assert.deepEqual(indexById(actual), indexById(expected));
 }
 
 function expectNoLostEdit(vehicle, { privateFields, lastSharedValues }) {
-  expect(vehicle).toMatchObject(privateFields);
+  assert.deepEqual(vehicle, { ...vehicle, ...privateFields });
   if (lastSharedValues.length > 0) {
-    expect(lastSharedValues).toContain(vehicle[SHARED_FIELD_NAME]);
+    const value = vehicle[SHARED_FIELD_NAME];
+    assert.ok(
+      lastSharedValues.includes(value),
+      `${value} is no device's last ${SHARED_FIELD_NAME}`,
+    );
   }
 }
 
@@ -50,20 +56,21 @@ async function expectNoRepeatedOrBlindEdit(api, vehicle, { wasSeenByAuthor }) {
     .flatMap((entry) => entry.changes)
     .filter((edit) => EDITED_FIELD_NAMES.includes(edit.fieldName));
   const values = edits.map((edit) => edit.newValue);
-  expect(values, 'each value is applied once').toEqual([...new Set(values)]);
+  assert.deepEqual(values, [...new Set(values)]);
   const blindEdits = edits.filter((edit) => !wasSeenByAuthor(edit));
-  expect(blindEdits, 'edits that replaced a value their author had not seen').toEqual([]);
+  assert.deepEqual(blindEdits, []);
 }
 
 async function expectPhotos(api, vehicle, { photos, isReordered }) {
   const actualIds = await listServedPhotoIds(api, vehicle.id);
-  expect([...actualIds].sort()).toEqual(getIds(photos).sort());
+  assert.deepEqual([...actualIds].sort(), getIds(photos).sort());
   if (isReordered) {
     return;
   }
   for (const deviceIndex of new Set(photos.map((photo) => photo.deviceIndex))) {
     const capturedIds = getIds(photos.filter((photo) => photo.deviceIndex === deviceIndex));
-    expect(actualIds.filter((id) => capturedIds.includes(id))).toEqual(capturedIds);
+    const storedIds = actualIds.filter((id) => capturedIds.includes(id));
+    assert.deepEqual(storedIds, capturedIds);
   }
 }
 
@@ -71,7 +78,7 @@ async function expectPhotos(api, vehicle, { photos, isReordered }) {
 export async function expectServerToMatchWorkload(adminApi, workload) {
   const stock = await listServerStock(adminApi, workload.location);
   const getSortedVins = (items) => items.map((item) => item.vin).sort();
-  expect(getSortedVins(stock)).toEqual(getSortedVins(workload.records));
+  assert.deepEqual(getSortedVins(stock), getSortedVins(workload.records));
   for (const vehicle of stock) {
     const record = workload.records.find(({ vin }) => vin === vehicle.vin);
     expectNoLostEdit(vehicle, record);

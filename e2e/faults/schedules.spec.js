@@ -1,3 +1,4 @@
+import { runQuery } from '../../dev/stack/database';
 import { test } from './fixtures';
 import {
   expectDeviceToMatchServer,
@@ -11,6 +12,9 @@ const QUICK_SCHEDULE_COUNT = 25;
 const FULL_SCHEDULE_COUNT = 1_000;
 const SCHEDULES_PER_FULL_TEST = 75;
 const SCHEDULE_TIMEOUT_MS = 20_000;
+
+// The users' password at bcrypt's lowest cost, because each schedule signs in once.
+const FAST_PASSWORD_HASH = '$2b$04$KD5fB9EWvQfPFBCY0jSEwOhRTi7RhNFul0SIfMFhUd2eNx.wEwQ9.';
 
 async function runSchedule(seed, devices, location) {
   const { steps, networkFaults } = generateFaultSchedule(seed);
@@ -35,8 +39,9 @@ async function runSchedule(seed, devices, location) {
 
 function defineTest(firstSeed, lastSeed, details) {
   const title = `three devices converge under fault schedules ${firstSeed} to ${lastSeed}`;
-  test(title, details, async ({ devices, location }) => {
+  test(title, details, async ({ stack, devices, location }) => {
     test.setTimeout((lastSeed - firstSeed + 1) * SCHEDULE_TIMEOUT_MS);
+    await runQuery(stack.postgres.url, `UPDATE users SET password_hash = '${FAST_PASSWORD_HASH}'`);
     for (let seed = firstSeed; seed <= lastSeed; seed += 1) {
       await test.step(`seed ${seed}`, () => runSchedule(seed, devices, location));
     }
