@@ -40,17 +40,11 @@ type pendingJob struct {
 
 // Enqueue stores a job, which runs after tx commits.
 func (jobType Type[Payload]) Enqueue(tx *gorm.DB, payload Payload) error {
-	return jobType.EnqueueIfExists(tx, tx.Raw("SELECT"), payload)
-}
-
-// EnqueueIfExists is Enqueue on the condition that query returns a row, in one round trip.
-func (jobType Type[Payload]) EnqueueIfExists(tx, query *gorm.DB, payload Payload) error {
 	encoded, err := json.Marshal(payload)
 	if err != nil {
 		return fmt.Errorf("encode payload of job %s: %w", jobType.Name, err)
 	}
-	err = tx.Exec("INSERT INTO pending_jobs (id, type, payload) SELECT ?, ?, ? WHERE EXISTS (?)",
-		uuid.New(), jobType.Name, string(encoded), query).Error
+	err = tx.Omit("DispatchAt").Create(&pendingJob{ID: uuid.New(), Type: jobType.Name, Payload: string(encoded)}).Error
 	if err != nil {
 		return fmt.Errorf("store job %s: %w", jobType.Name, err)
 	}
