@@ -37,7 +37,9 @@ export function createSession({
       token === previous.token &&
       shallow(rolesByLocationId, getRolesByLocationId(previous.memberships))
     ) {
-      store.setState({ user, memberships });
+      if (user !== previous.user || memberships !== previous.memberships) {
+        store.setState({ user, memberships });
+      }
       return;
     }
     await previous.engine?.stop();
@@ -57,6 +59,7 @@ export function createSession({
     queryClient.resetQueries({ queryKey: ['locations'] });
   }
 
+  /** Writes even an unchanged profile: without its file, an offline launch ends at sign-in. */
   async function saveProfile(token, profile) {
     await getFiles(profile.user.id).writeValue(PROFILE_KEY, profile).catch(ignoreError);
     await applyProfile(token, profile);
@@ -129,7 +132,7 @@ export function createSession({
       const { user, memberships } = store.getState();
       const current = { user, memberships };
       const profile = replaceEqualDeep(current, { ...current, ...changes });
-      if (!isCurrentToken(token) || profile === current) {
+      if (!isCurrentToken(token)) {
         return;
       }
       if (profile.memberships.length === 0) {

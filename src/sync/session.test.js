@@ -35,6 +35,15 @@ describe('at launch', () => {
     expect(getState(services).engine.views.getView(vehicle.id).stockNumber).toBe('U1001');
   });
 
+  test('opens offline after a refresh has replaced a lost profile file', async () => {
+    const session = await createTestSession();
+    await session.device.fileStore.deleteFile('cache/user-1/profile.json');
+    await session.services.session.refreshProfile();
+    session.api.isOffline = true;
+
+    expect(getState(await restartApp(session)).status).toBe('signedIn');
+  });
+
   test('returns to the location that the user chose', async () => {
     const session = await createTestSession({
       memberships: buildMemberships('location-1', 'location-2'),
