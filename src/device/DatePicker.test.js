@@ -75,7 +75,7 @@ describe('on iOS', () => {
 });
 
 test('an open date picker defers app updates', () => {
-  render(<DatePicker onConfirm={jest.fn()} onDismiss={jest.fn()} />);
+  renderPicker('android');
 
   expect(isAppBusy()).toBe(true);
 });

@@ -8,6 +8,7 @@ import { createPreviewDevice } from '../../dev/fakes/previewDevice';
 import { createFakeDevice } from '../../test/fakeDevice';
 import { createNativeDevice } from '.';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
