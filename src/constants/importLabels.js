@@ -16,10 +16,10 @@ export function getImportFieldLabel(fieldName) {
 }
 
 export const IMPORT_ACTION_BADGES = {
-  error: { label: 'Skipped', tone: 'danger' },
   create: { label: 'New', tone: 'success' },
   update: { label: 'Changed', tone: 'info' },
   unchanged: { label: 'Unchanged', tone: 'neutral' },
+  error: { label: 'Skipped', tone: 'danger' },
 };
 
 export const IMPORT_STATUS_BADGES = {

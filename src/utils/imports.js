@@ -11,6 +11,14 @@ export function countImportableRows(rows) {
   ).length;
 }
 
+export function countRowsByAction(rows) {
+  const countsByAction = { create: 0, update: 0, unchanged: 0, error: 0 };
+  for (const { action } of rows) {
+    countsByAction[action] += 1;
+  }
+  return countsByAction;
+}
+
 export function hasCheckDigitErrors(rows) {
   return rows.some((row) => row.errors.some((error) => error.code === 'check_digit'));
 }
@@ -27,11 +35,11 @@ export function assignColumn(columnMapping, column, fieldName) {
   };
 }
 
-/** Returns "12 added · 3 updated · 1 skipped". */
+/** Returns "12 new · 3 changed · 1 skipped". */
 export function formatImportResult({ createdCount, updatedCount, unchangedCount, errorCount }) {
   return [
-    [createdCount, 'added'],
-    [updatedCount, 'updated'],
+    [createdCount, 'new'],
+    [updatedCount, 'changed'],
     [unchangedCount, 'unchanged'],
     [errorCount, 'skipped'],
   ]

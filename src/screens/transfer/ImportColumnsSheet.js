@@ -28,8 +28,15 @@ export default function ImportColumnsSheet({ visible, columns, disabled, onAssig
             <ListRow
               key={column.header}
               title={column.header}
+              subtitle={column.sampleValue}
               aria-label={`${column.header}, ${fieldLabel}`}
-              trailing={<Badge label={fieldLabel} icon="pencil-outline" tone={column.fieldName ? 'success' : 'neutral'} />}
+              trailing={
+                <Badge
+                  label={fieldLabel}
+                  icon="pencil-outline"
+                  tone={column.fieldName ? 'success' : 'neutral'}
+                />
+              }
               disabled={disabled}
               onPress={() => setEditedColumn(column)}
             />

@@ -16,7 +16,9 @@ export default function ImportOptionsCard({ preview, options, isUpdating, onChan
   const { columns, rows } = preview;
   const usedCount = columns.filter((column) => column.fieldName !== null).length;
   const priceHeader = columns.find((column) => column.fieldName === 'listPrice')?.header;
-  const priceColumns = columns.filter((column) => (column.fieldName ?? column.candidateFieldName) === 'listPrice');
+  const priceColumns = columns.filter(
+    (column) => (column.fieldName ?? column.candidateFieldName) === 'listPrice',
+  );
 
   function handleAssign(header, fieldName) {
     const column = columns.find((candidate) => candidate.header === header);
@@ -43,15 +45,19 @@ export default function ImportOptionsCard({ preview, options, isUpdating, onChan
       )}
       <SwitchRow
         label="Prices include the doc fee"
-        hint={docFee > 0 ? `Takes ${formatMoney(docFee)} out of each price` : 'Set a doc fee in Finance defaults first'}
+        hint={
+          docFee > 0
+            ? `Takes ${formatMoney(docFee)} out of each price`
+            : 'Set one in Finance defaults first'
+        }
         value={options.pricesIncludeDocFee}
         disabled={isUpdating || docFee === 0}
         onChange={(pricesIncludeDocFee) => onChange({ pricesIncludeDocFee })}
       />
       {(options.checkDigitOverride || hasCheckDigitErrors(rows)) && (
         <SwitchRow
-          label="Allow VINs that fail the check digit"
-          hint="For foreign and pre-1981 vehicles"
+          label="Allow failed check digits"
+          hint="For foreign and pre-1981 VINs"
           value={options.checkDigitOverride}
           disabled={isUpdating}
           onChange={(checkDigitOverride) => onChange({ checkDigitOverride })}
@@ -60,7 +66,11 @@ export default function ImportOptionsCard({ preview, options, isUpdating, onChan
       <SearchablePicker
         visible={openSheet === 'price' && !isUpdating}
         title="List price column"
-        options={priceColumns.map(({ header }) => ({ value: header, label: header }))}
+        options={priceColumns.map(({ header, sampleValue }) => ({
+          value: header,
+          label: header,
+          description: sampleValue,
+        }))}
         value={priceHeader}
         onChange={(header) => handleAssign(header, 'listPrice')}
         onDismiss={() => setOpenSheet(null)}

@@ -20,7 +20,12 @@ function renderError({ item: error }) {
   return (
     <ListItemColumn>
       <Card padded={false}>
-        <ListRow icon="alert-circle-outline" title={`Row ${error.rowNumber}`} subtitle={formatImportError(error)} />
+        <ListRow
+          icon="alert-circle-outline"
+          color="danger"
+          title={`Row ${error.rowNumber}`}
+          subtitle={formatImportError(error)}
+        />
       </Card>
     </ListItemColumn>
   );
@@ -48,7 +53,9 @@ export default function ImportProgress({ importId, onClose }) {
             ListHeaderComponent={
               <ContentColumn>
                 <ImportProgressCard progress={progress} />
-                {progress.errors.length > 0 && <SectionTitle title="Problems" hint="Fix them and import again" />}
+                {progress.errors.length > 0 && (
+                  <SectionTitle title="Problems" hint="Fix them and import again" />
+                )}
               </ContentColumn>
             }
           />

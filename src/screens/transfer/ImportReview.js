@@ -3,14 +3,18 @@ import { useMemo, useState } from 'react';
 
 import ActionBar from '../../components/ActionBar';
 import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
 import ContentColumn from '../../components/ContentColumn';
 import Notice from '../../components/Notice';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import { useBusyFlag } from '../../hooks/useBusyFlag';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useToast } from '../../hooks/useToast';
-import { countImportableRows } from '../../utils/imports';
+import { countImportableRows, countRowsByAction } from '../../utils/imports';
 import { formatCount } from '../../utils/numbers';
+import ImportCounts from './ImportCounts';
 import ImportOptionsCard from './ImportOptionsCard';
 import ImportRowCard from './ImportRowCard';
 import ImportRowFilter from './ImportRowFilter';
@@ -29,26 +33,41 @@ export default function ImportReview({ draft, optionChange, submission, onClose 
     () => preview.rows.filter((row) => selectedAction === null || row.action === selectedAction),
     [preview, selectedAction],
   );
+  const countsByAction = countRowsByAction(preview.rows);
   const importableCount = countImportableRows(preview.rows);
   const callbacks = { onError: (error) => showError(error.message) };
 
   const header = (
     <ContentColumn>
+      <Card>
+        <ImportCounts countsByAction={countsByAction} />
+      </Card>
       <ImportOptionsCard
         preview={preview}
         options={options}
         isUpdating={optionChange.isPending}
         onChange={(changes) => optionChange.mutate(changes, callbacks)}
       />
-      {preview.notices.map((notice) => (
-        <Notice key={notice} message={notice} />
-      ))}
-      <ImportRowFilter rows={preview.rows} value={selectedAction} onChange={setSelectedAction} />
+      {preview.notices.length > 0 && (
+        <Notice title="How this file was read">
+          {preview.notices.map((notice) => (
+            <AppText key={notice} variant="caption">
+              {notice}
+            </AppText>
+          ))}
+        </Notice>
+      )}
+      <ImportRowFilter
+        countsByAction={countsByAction}
+        value={selectedAction}
+        onChange={setSelectedAction}
+      />
     </ContentColumn>
   );
 
   return (
     <Screen title="Review import" subtitle={file.name} onBack={onClose}>
+      <OfflineBanner />
       <FlashList
         data={visibleRows}
         keyExtractor={(row) => String(row.rowNumber)}
@@ -59,7 +78,11 @@ export default function ImportReview({ draft, optionChange, submission, onClose 
       <ActionBar>
         <AppButton
           grow
-          label={importableCount > 0 ? `Import ${formatCount(importableCount, 'vehicle')}` : 'Nothing to import'}
+          label={
+            importableCount > 0
+              ? `Import ${formatCount(importableCount, 'vehicle')}`
+              : 'Nothing to import'
+          }
           disabled={importableCount === 0}
           loading={optionChange.isPending || submission.isPending}
           onPress={() => submission.mutate(undefined, callbacks)}

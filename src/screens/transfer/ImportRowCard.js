@@ -19,7 +19,7 @@ function formatRowSummary({ rowNumber, vehicle, newPhotoCount }) {
     vehicle.stockNumber,
     hasValue(vehicle.mileage) && formatMileage(vehicle.mileage),
     hasValue(vehicle.listPrice) && formatMoney(vehicle.listPrice),
-    newPhotoCount > 0 && formatCount(newPhotoCount, 'new photo'),
+    newPhotoCount > 0 && `+${formatCount(newPhotoCount, 'photo')}`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -39,7 +39,9 @@ export default function ImportRowCard({ row, onPress }) {
           {formatRowSummary(row)}
         </AppText>
         {row.changedFieldNames.length > 0 && (
-          <AppText variant="caption">Changes: {row.changedFieldNames.map(getFieldLabel).join(', ')}</AppText>
+          <AppText variant="caption">
+            Changes: {row.changedFieldNames.map(getFieldLabel).join(', ')}
+          </AppText>
         )}
         {row.errors.length > 0 && (
           <AppText variant="caption" color="danger">

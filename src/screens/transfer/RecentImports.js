@@ -20,7 +20,9 @@ export default function RecentImports({ onOpen }) {
           {index > 0 && <Divider />}
           <ListRow
             title={progress.fileName}
-            subtitle={[formatDate(progress.createdAt), formatImportResult(progress)].filter(Boolean).join(' · ')}
+            subtitle={[formatDate(progress.createdAt), formatImportResult(progress)]
+              .filter(Boolean)
+              .join(' · ')}
             trailing={<Badge {...IMPORT_STATUS_BADGES[progress.status]} />}
             onPress={() => onOpen(progress.id)}
           />

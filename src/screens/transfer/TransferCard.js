@@ -19,7 +19,12 @@ export default function TransferCard({ icon, title, message, button, mutation })
       </View>
       <AppText color="textSecondary">{message}</AppText>
       {mutation.error && <Notice tone="danger" message={mutation.error.message} />}
-      <AppButton {...button} loading={mutation.isPending} onPress={() => mutation.mutate()} style={styles.button} />
+      <AppButton
+        {...button}
+        loading={mutation.isPending}
+        onPress={() => mutation.mutate()}
+        style={styles.button}
+      />
     </Card>
   );
 }
