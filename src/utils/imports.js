@@ -35,7 +35,7 @@ export function assignColumn(columnMapping, column, fieldName) {
   };
 }
 
-/** Returns "12 new · 3 changed · 1 skipped". */
+/** Returns "12 new · 3 changed · 1 skipped", with a no-break space after each count. */
 export function formatImportResult({ createdCount, updatedCount, unchangedCount, errorCount }) {
   return [
     [createdCount, 'new'],
@@ -44,7 +44,7 @@ export function formatImportResult({ createdCount, updatedCount, unchangedCount,
     [errorCount, 'skipped'],
   ]
     .filter(([count]) => count > 0)
-    .map(([count, outcome]) => `${formatInteger(count)} ${outcome}`)
+    .map(([count, outcome]) => `${formatInteger(count)}\u00A0${outcome}`)
     .join(' · ');
 }
 

@@ -28,5 +28,5 @@ test('keeps earlier choices when a column is ignored', () => {
 test('omits zero counts from the result of an import', () => {
   const progress = { createdCount: 1200, updatedCount: 0, unchangedCount: 0, errorCount: 1 };
 
-  expect(formatImportResult(progress)).toBe('1,200 new · 1 skipped');
+  expect(formatImportResult(progress)).toBe('1,200\u00A0new · 1\u00A0skipped');
 });

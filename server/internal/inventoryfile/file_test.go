@@ -52,7 +52,7 @@ func TestParseMapsColumns(t *testing.T) {
 		name, headers, cells string
 		expected             api.VehicleFields
 	}{
-		{"by alias, whatever the case and punctuation", "STOCK #,\"Inventory\nDate\",Colour", "00710,6/5/25,Red",
+		{"by alias, whatever the case and punctuation", "STOCK #,\"Inventory\nDate\",Colour", "00710,6/5/25,Red", //nolint:misspell // vAuto uses this spelling.
 			api.VehicleFields{StockNumber: "00710", StockDate: "2025-06-05", ExtColor: new("Red")}},
 		{"upper-case names", "brand,Model,Series", "HYUNDAI,ELANTRA HYBRID,SEL",
 			api.VehicleFields{Make: new("Hyundai"), Model: new("Elantra Hybrid"), Trim: new("SEL")}},

@@ -19,7 +19,7 @@ function formatRowSummary({ rowNumber, vehicle, newPhotoCount }) {
     vehicle.stockNumber,
     hasValue(vehicle.mileage) && formatMileage(vehicle.mileage),
     hasValue(vehicle.listPrice) && formatMoney(vehicle.listPrice),
-    newPhotoCount > 0 && `+${formatCount(newPhotoCount, 'photo')}`,
+    newPhotoCount > 0 && `+${formatCount(newPhotoCount, 'photo')}`.replace(' ', '\u00A0'),
   ]
     .filter(Boolean)
     .join(' · ');
