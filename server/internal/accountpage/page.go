@@ -15,7 +15,7 @@ import (
 const ContentSecurityPolicy = "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; form-action 'self'; " +
 	"frame-ancestors 'none'; base-uri 'none'"
 
-//go:embed page.html
+//go:embed page.gohtml
 var pageSource string
 
 var pageTemplate = template.Must(template.New("page").Parse(pageSource))

@@ -47,7 +47,8 @@ func newRelyingParty(settings config.Config, androidFingerprints [][]byte) (*web
 	if err != nil {
 		return nil, fmt.Errorf("parse PUBLIC_URL: %w", err)
 	}
-	if settings.PasskeyDomain == "" && protocol.ValidateRPID(publicURL.Hostname()) != nil {
+	hasDomainName := protocol.ValidateRPID(publicURL.Hostname()) == nil
+	if settings.PasskeyDomain == "" && !hasDomainName {
 		return nil, nil
 	}
 	domain := strings.ToLower(cmp.Or(settings.PasskeyDomain, publicURL.Hostname()))

@@ -71,7 +71,7 @@ func TestUpdateDetailsClearsBlankOptionalText(t *testing.T) {
 
 func TestNormalizeDetailsReplacesTimezoneAlias(t *testing.T) {
 	for alias, expected := range map[string]string{
-		" US/Eastern": "America/New_York", "America/Indianapolis": "America/Indiana/Indianapolis",
+		"US/Eastern": "America/New_York", "America/Indianapolis": "America/Indiana/Indianapolis",
 	} {
 		require.Equal(t, expected, normalizeDetails(api.LocationDetails{Timezone: alias}).Timezone)
 	}

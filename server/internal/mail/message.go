@@ -10,7 +10,7 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
-//go:embed message.html
+//go:embed message.gohtml
 var htmlSource string
 
 var htmlTemplate = template.Must(template.New("message").Parse(htmlSource))
