@@ -1,7 +1,7 @@
 import { formatMoney, formatMoneyWithCents } from './money';
 import { formatCount, formatPercentage } from './numbers';
-import { getDisclaimerTexts } from './pricing';
-import { formatVehicleTitle } from './vehicleText';
+import { getDisclaimerTexts, isSpecialActive } from './pricing';
+import { describeSpecialPeriod, formatVehicleTitle } from './vehicleText';
 
 const ESTIMATE_NOTICE =
   'This is an estimate, not an offer of credit. Title and registration fees are not included.';
@@ -28,12 +28,15 @@ export function getBreakdownLines(estimate) {
   return lines.map(([label, amount]) => ({ label, text: formatMoneyWithCents(amount) }));
 }
 
-export function getEstimateDisclaimers(vehicle, location) {
-  return [...getDisclaimerTexts(vehicle, location.disclaimers), ESTIMATE_NOTICE];
+/** Starts with the end date of a running special, since the quoted price depends on it. */
+export function getEstimateDisclaimers(vehicle, location, localDate) {
+  const texts = [...getDisclaimerTexts(vehicle, location.disclaimers), ESTIMATE_NOTICE];
+  const hasEndDate = isSpecialActive(vehicle, localDate) && vehicle.specialEnd;
+  return hasEndDate ? [describeSpecialPeriod(vehicle, localDate), ...texts] : texts;
 }
 
 /** Returns the message that "Share estimate" sends to a customer. */
-export function formatEstimateMessage(estimate, vehicle, location) {
+export function formatEstimateMessage(estimate, vehicle, location, localDate) {
   return [
     formatVehicleTitle(vehicle),
     `VIN ${vehicle.vin}`,
@@ -46,6 +49,6 @@ export function formatEstimateMessage(estimate, vehicle, location) {
     `Amount financed: ${formatMoneyWithCents(estimate.amountFinanced)}`,
     `Total of payments: ${formatMoneyWithCents(estimate.totalOfPayments)}`,
     '',
-    ...getEstimateDisclaimers(vehicle, location),
+    ...getEstimateDisclaimers(vehicle, location, localDate),
   ].join('\n');
 }

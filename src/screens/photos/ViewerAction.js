@@ -27,9 +27,11 @@ export default function ViewerAction({ icon, label, disabled = false, onPress })
 
 const styles = StyleSheet.create({
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     borderRadius: radii.control,
   },

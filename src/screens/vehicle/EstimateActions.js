@@ -5,6 +5,7 @@ import KeyValueRow from '../../components/KeyValueRow';
 import { useDevice } from '../../context/DeviceContext';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { useIsCompactForKeyboard } from '../../hooks/useIsCompactForKeyboard';
+import { useLocalDate } from '../../hooks/useLocalDate';
 import { useToast } from '../../hooks/useToast';
 import { formatEstimateMessage, formatMonthlyPayment } from '../../utils/estimateText';
 
@@ -13,11 +14,12 @@ export default function EstimateActions({ estimate, vehicle }) {
   const { sharing } = useDevice();
   const toast = useToast();
   const { location } = useCurrentLocation();
+  const localDate = useLocalDate();
   const isCompact = useIsCompactForKeyboard();
 
   function handleShare() {
     sharing
-      .shareText(formatEstimateMessage(estimate, vehicle, location))
+      .shareText(formatEstimateMessage(estimate, vehicle, location, localDate))
       .catch(() => toast.showError("The estimate wasn't shared. Try again."));
   }
 

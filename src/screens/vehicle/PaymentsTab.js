@@ -22,7 +22,8 @@ const NEGOTIATED_PRICE_MIN_WIDTH = 156;
 export default function PaymentsTab({ vehicle, form }) {
   const { location } = useCurrentLocation();
   const { financeSettings } = location;
-  const effectivePrice = getEffectivePrice(vehicle, useLocalDate());
+  const localDate = useLocalDate();
+  const effectivePrice = getEffectivePrice(vehicle, localDate);
   const { deal, errorMessages } = parsePaymentForm(useWatch({ control: form.control }), {
     effectivePrice,
     condition: vehicle.condition,
@@ -62,7 +63,7 @@ export default function PaymentsTab({ vehicle, form }) {
 
         {estimate && <PaymentBreakdown estimate={estimate} />}
         <AppText variant="small" color="textSecondary">
-          {getEstimateDisclaimers(vehicle, location).join('\n')}
+          {getEstimateDisclaimers(vehicle, location, localDate).join(' ')}
         </AppText>
       </FormContainer>
     </FormProvider>

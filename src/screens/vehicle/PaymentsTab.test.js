@@ -28,6 +28,16 @@ test('uses an active special price', async () => {
   expectSummary('$18,000 financed');
 });
 
+test("shares a running special's end date", async () => {
+  const { session } = await renderPayments({ specialPrice: 18000, specialEnd: '2099-03-31' });
+
+  await pressButton('Share estimate');
+
+  expect(session.device.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('The special runs through Mar 31, 2099.'),
+  );
+});
+
 test('ignores an expired special price', async () => {
   await renderPayments({ specialPrice: 18000, specialEnd: '2020-01-01' });
 
