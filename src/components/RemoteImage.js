@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useMediaUrl } from '../hooks/useMediaUrl';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import Icon from './Icon';
@@ -19,10 +21,15 @@ export default function RemoteImage({
 }) {
   const styles = useThemedStyles(createStyles);
   const getMediaUrl = useMediaUrl();
+  const isOnline = useIsOnline();
+  const [failedUrl, setFailedUrl] = useState(null);
+  // expo-image never retries, so a failed image unmounts while offline and loads again afterward.
+  const shouldLoad = Boolean(url) && (isOnline || url !== failedUrl);
+
   return (
     <View style={[styles.frame, style]}>
       <Icon name={placeholderIcon} size={28} color="inputBorder" />
-      {url ? (
+      {shouldLoad ? (
         <Image
           source={{ uri: getMediaUrl(url) }}
           placeholder={placeholderUrl && { uri: getMediaUrl(placeholderUrl) }}
@@ -32,6 +39,8 @@ export default function RemoteImage({
           accessible={Boolean(label)}
           accessibilityLabel={label}
           draggable={false}
+          onLoad={() => setFailedUrl(null)}
+          onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}
