@@ -97,6 +97,24 @@ describe('Publish', () => {
     expect(session.api.getRequests('POST /vehicles/vehicle-1/publish')).toEqual([]);
   });
 
+  test('waits for a first photo that is still being resized', async () => {
+    const { session } = await renderVehicleDetail({ tab: 'photos', fields: { photoCount: 0 } });
+    const { imageResizer, photoLibrary } = session.device;
+    const resize = createDeferred();
+    const resizePhoto = imageResizer.resizePhoto.getMockImplementation();
+    imageResizer.resizePhoto.mockImplementation((uri) =>
+      resize.promise.then(() => resizePhoto(uri)),
+    );
+    photoLibrary.pickPhotos.mockReturnValueOnce([{ uri: 'file:///a.jpg' }]);
+    await pressButton('Library');
+    await screen.findByText('Adding 1 photo…');
+
+    await pressButton('Publish');
+    await act(async () => resize.resolve());
+
+    expect(await screen.findByText('Published to your website')).toBeOnTheScreen();
+  });
+
   test('counts the photos that must upload first', async () => {
     const { session } = await renderVehicleDetail({ tab: 'photos', fields: { photoCount: 0 } });
     const upload = createDeferred();

@@ -4,6 +4,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { useBusyFlag } from '../../hooks/useBusyFlag';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePhotoIntake } from '../../hooks/usePhotoIntake';
 import { useToast } from '../../hooks/useToast';
 import { useVehicleActions } from '../../hooks/useVehicleActions';
 import {
@@ -22,6 +23,8 @@ export function useStatusChange(vehicle, { hasUnsavedEdits, saveEdits, onOpenTab
   const toast = useToast();
   const isOnline = useIsOnline();
   const { changeStatus } = useVehicleActions();
+  // Unlike `vehicle.photoCount`, this includes a photo that is still being resized.
+  const { photoCount } = usePhotoIntake(vehicle.id);
   const [isChanging, setIsChanging] = useState(false);
   useBusyFlag(isChanging);
 
@@ -44,7 +47,7 @@ export function useStatusChange(vehicle, { hasUnsavedEdits, saveEdits, onOpenTab
   async function preparePublish() {
     if (hasUnsavedEdits) return saveEdits();
 
-    const missingFieldNames = isOnline ? getMissingPublishFields(vehicle) : [];
+    const missingFieldNames = isOnline ? getMissingPublishFields({ ...vehicle, photoCount }) : [];
     if (missingFieldNames.length > 0) reportMissingFields(missingFieldNames);
     return missingFieldNames.length === 0;
   }
