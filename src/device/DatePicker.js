@@ -60,7 +60,7 @@ function IosDatePicker({ initialDate, onConfirm, onDismiss }) {
           accentColor={theme.colors.primary}
           themeVariant={theme.dark ? 'dark' : 'light'}
         />
-        <Dialog.Actions>
+        <Dialog.Actions testID="date-picker-actions" style={styles.actions}>
           <Button contentStyle={styles.action} onPress={onDismiss}>
             Cancel
           </Button>
@@ -75,5 +75,7 @@ function IosDatePicker({ initialDate, onConfirm, onDismiss }) {
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', marginHorizontal: 0, paddingHorizontal: 8, borderRadius: 16 },
+  // In a dialog of content width, Yoga would expand Paper's `flexGrow: 1` to the screen's height.
+  actions: { flexGrow: 0 },
   action: { minHeight: 48 },
 });

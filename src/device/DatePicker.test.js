@@ -66,6 +66,12 @@ describe('on iOS', () => {
     expect(onConfirm.mock.calls).toEqual([['2027-04-01']]);
   });
 
+  test('the buttons do not stretch the dialog', () => {
+    renderPicker('ios');
+
+    expect(screen.getByTestId('date-picker-actions')).toHaveStyle({ flexGrow: 0 });
+  });
+
   test('Cancel discards the selection', () => {
     selectDateAndPress('Cancel');
 
