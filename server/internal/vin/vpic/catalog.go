@@ -96,29 +96,56 @@ func loadSpecs(db *gorm.DB) (map[specScope][]*specGroup, error) {
 	if err != nil {
 		return nil, err
 	}
-	var rows []struct {
-		GroupID int
-		Scope   specScope `gorm:"embedded"`
-	}
-	err = db.Raw(`
-		SELECT spec_group.id AS group_id, spec.makeid AS make_id, model.modelid AS model_id, year.year,
-			spec.vehicletypeid AS vehicle_type_id
-		FROM vpic.vehiclespecschema AS spec
-		JOIN vpic.vehiclespecschema_model AS model ON model.vehiclespecschemaid = spec.id
-		JOIN vpic.vehiclespecschema_year AS year ON year.vehiclespecschemaid = spec.id
-		JOIN vpic.vspecschemapattern AS spec_group ON spec_group.schemaid = spec.id
-		WHERE spec.tobeqced IS NOT TRUE
-		ORDER BY spec_group.id DESC`).Scan(&rows).Error
+	scopesBySchema, err := loadSpecScopes(db)
 	if err != nil {
-		return nil, fmt.Errorf("load vpic.vehiclespecschema: %w", err)
+		return nil, err
+	}
+	var rows []struct{ GroupID, SchemaID int }
+	err = db.Raw(`SELECT id AS group_id, schemaid AS schema_id FROM vpic.vspecschemapattern ORDER BY id DESC`).Scan(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("load vpic.vspecschemapattern: %w", err)
 	}
 	specs := map[specScope][]*specGroup{}
 	for _, row := range rows {
 		if group := groupsByID[row.GroupID]; group != nil && len(group.values) > 0 {
-			specs[row.Scope] = append(specs[row.Scope], group)
+			for _, scope := range scopesBySchema[row.SchemaID] {
+				specs[scope] = append(specs[scope], group)
+			}
 		}
 	}
 	return specs, nil
+}
+
+// loadSpecScopes returns the scopes of each spec schema. It joins the models in Go: their table
+// has no index by schema, so a SQL join takes many seconds until a restored database is analyzed.
+func loadSpecScopes(db *gorm.DB) (map[int][]specScope, error) {
+	var models []struct{ SchemaID, ModelID int }
+	err := db.Raw(`SELECT vehiclespecschemaid AS schema_id, modelid AS model_id FROM vpic.vehiclespecschema_model`).Scan(&models).Error
+	if err != nil {
+		return nil, fmt.Errorf("load vpic.vehiclespecschema_model: %w", err)
+	}
+	modelIDsBySchema := map[int][]int{}
+	for _, model := range models {
+		modelIDsBySchema[model.SchemaID] = append(modelIDsBySchema[model.SchemaID], model.ModelID)
+	}
+
+	var rows []struct{ SchemaID, MakeID, Year, VehicleTypeID int }
+	err = db.Raw(`
+		SELECT spec.id AS schema_id, spec.makeid AS make_id, year.year, spec.vehicletypeid AS vehicle_type_id
+		FROM vpic.vehiclespecschema AS spec
+		JOIN vpic.vehiclespecschema_year AS year ON year.vehiclespecschemaid = spec.id
+		WHERE spec.tobeqced IS NOT TRUE`).Scan(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("load vpic.vehiclespecschema: %w", err)
+	}
+	scopesBySchema := map[int][]specScope{}
+	for _, row := range rows {
+		for _, modelID := range modelIDsBySchema[row.SchemaID] {
+			scope := specScope{row.MakeID, modelID, row.Year, row.VehicleTypeID}
+			scopesBySchema[row.SchemaID] = append(scopesBySchema[row.SchemaID], scope)
+		}
+	}
+	return scopesBySchema, nil
 }
 
 func loadSpecGroups(db *gorm.DB) (map[int]*specGroup, error) {
