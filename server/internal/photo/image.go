@@ -12,7 +12,6 @@ import (
 	"slices"
 
 	"github.com/disintegration/imaging"
-	_ "golang.org/x/image/webp" // Dealers' websites serve imported photos as WebP.
 	"golang.org/x/sync/errgroup"
 
 	"lotside/internal/apperror"
@@ -37,7 +36,7 @@ var (
 // saveImageFiles stores an upright JPEG of content and its thumbnail durably, and returns the
 // JPEG's size. Both are encoded from pixels, so neither keeps any metadata.
 func (service *Service) saveImageFiles(ctx context.Context, content io.ReadSeeker, storageKey string) (image.Point, error) {
-	pixelCount, err := checkImageHeader(content)
+	format, pixelCount, err := checkImageHeader(content)
 	if err != nil {
 		return image.Point{}, err
 	}
@@ -52,6 +51,9 @@ func (service *Service) saveImageFiles(ctx context.Context, content io.ReadSeeke
 	if err != nil {
 		return image.Point{}, errDamagedImage
 	}
+	if format == "webp" {
+		expandVideoRange(decoded)
+	}
 	fullSize := shrinkImage(decoded, imageLongEdge, imaging.CatmullRom)
 
 	var group errgroup.Group
@@ -64,22 +66,22 @@ func (service *Service) saveImageFiles(ctx context.Context, content io.ReadSeeke
 
 // checkImageHeader refuses an image before any memory is allocated for its pixels, and rewinds
 // content.
-func checkImageHeader(content io.ReadSeeker) (pixelCount int64, err error) {
+func checkImageHeader(content io.ReadSeeker) (format string, pixelCount int64, err error) {
 	header, format, err := image.DecodeConfig(content)
 	if !slices.Contains(acceptedFormats, format) {
-		return 0, errUnsupportedImage
+		return "", 0, errUnsupportedImage
 	}
 	pixelCount = int64(header.Width) * int64(header.Height)
 	if err != nil || pixelCount == 0 {
-		return 0, errDamagedImage
+		return "", 0, errDamagedImage
 	}
 	if pixelCount > maxPixelCount {
-		return 0, errTooManyPixels
+		return "", 0, errTooManyPixels
 	}
 	if _, err := content.Seek(0, io.SeekStart); err != nil {
-		return 0, fmt.Errorf("rewind image: %w", err)
+		return "", 0, fmt.Errorf("rewind image: %w", err)
 	}
-	return pixelCount, nil
+	return format, pixelCount, nil
 }
 
 // shrinkImage avoids imaging.Fit for an image that is small enough, which Fit would copy.

@@ -2,6 +2,7 @@ package photo_test
 
 import (
 	"bytes"
+	"encoding/base64"
 	"encoding/binary"
 	"image"
 	"image/color"
@@ -84,6 +85,16 @@ func TestAddPhotoRemovesMetadata(t *testing.T) {
 	added := fixture.uploadFile(t, insertEXIF(stock.EncodeJPEG(t, 40, 30), "GPS 30.2672 N"))
 
 	assert.NotRegexp(t, "Exif|GPS", string(fixture.readMediaFile(t, added.URL)))
+}
+
+func TestAddPhotoKeepsWhiteOfLossyWebP(t *testing.T) {
+	fixture := newFixture(t)
+	whiteWebP, err := base64.StdEncoding.DecodeString("UklGRiQAAABXRUJQVlA4IBgAAAAwAQCdASoQABAAAUAmJaQAA3AA/vz0AAA=")
+	require.NoError(t, err)
+
+	added := fixture.uploadFile(t, whiteWebP)
+
+	assert.Equal(t, color.RGBA{R: 255, G: 255, B: 255, A: 255}, color.RGBAModel.Convert(fixture.decodeMediaFile(t, added.URL).At(0, 0)))
 }
 
 func TestAddPhotoPutsWhiteBehindTransparentPNG(t *testing.T) {
