@@ -17,8 +17,11 @@ const (
 )
 
 // DeleteOrphanedFiles removes old files that no photo refers to. A crash or a failed commit
-// leaves them.
+// leaves them. A database with no photo at all can be one that awaits a restore, so it deletes none.
 func (service *Service) DeleteOrphanedFiles(ctx context.Context) error {
+	if result := service.db.WithContext(ctx).Limit(1).Find(&Photo{}); result.RowsAffected == 0 {
+		return result.Error
+	}
 	return service.media.WalkFiles(mediaCategory, time.Now().Add(-orphanMinAge), func(fileKeys []string) error {
 		for chunk := range slices.Chunk(fileKeys, keyLookupSize) {
 			if err := service.deleteUnreferencedFiles(ctx, chunk); err != nil {
