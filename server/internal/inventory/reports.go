@@ -13,12 +13,20 @@ import (
 	"lotside/internal/api"
 )
 
+// statisticsQuery counts a vehicle's first publication since its stock date, so that unpublishing
+// it for a correction does not raise the median.
 const statisticsQuery = `
-	SELECT percentile_cont(0.5) WITHIN GROUP (
-		ORDER BY greatest((published_at AT TIME ZONE locations.timezone)::date - stock_date, 0)
-	) AS median_days_to_publish
-	FROM vehicles JOIN locations ON locations.id = location_id
-	WHERE location_id = ? AND published_at > now() - interval '90 days'`
+	WITH first_publications AS (
+		SELECT min((entries.created_at AT TIME ZONE timezone)::date) - stock_date AS day_count
+		FROM history_entries AS entries
+		JOIN vehicles ON vehicles.id = entries.vehicle_id
+		JOIN locations ON locations.id = entries.location_id
+		WHERE entries.location_id = ? AND action = 'published'
+			AND (entries.created_at AT TIME ZONE timezone)::date >= stock_date
+		GROUP BY vehicles.id
+		HAVING min(entries.created_at) > now() - interval '90 days'
+	)
+	SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY day_count) AS median_days_to_publish FROM first_publications`
 
 // ListLocationActivity returns one page of a location's history, newest first.
 func (service *Service) ListLocationActivity(ctx context.Context, actor access.Actor, locationID uuid.UUID, limit *int, cursor string) (api.ActivityPage, error) {

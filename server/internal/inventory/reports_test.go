@@ -27,7 +27,7 @@ func (fixture *fixture) addPublication(t *testing.T, daysAgo, daysToPublish int)
 	publishedAt := time.Now().UTC().AddDate(0, 0, -daysAgo)
 	vehicle := fixture.createPublished(t, api.VehicleFields{StockDate: calendar.FromTime(publishedAt.AddDate(0, 0, -daysToPublish))})
 	fixture.setTimezone(t, "UTC")
-	require.NoError(t, fixture.DB.Exec("UPDATE vehicles SET published_at = ? WHERE id = ?", publishedAt, vehicle.ID).Error)
+	require.NoError(t, fixture.DB.Exec("UPDATE history_entries SET created_at = ? WHERE vehicle_id = ?", publishedAt, vehicle.ID).Error)
 	return vehicle
 }
 
@@ -105,6 +105,16 @@ func TestMedianDaysToPublishCoversLast90Days(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.addPublication(t, 89, 2)
 	fixture.addPublication(t, 91, 40)
+
+	assert.Equal(t, new(2.0), fixture.getMedianDaysToPublish(t))
+}
+
+func TestMedianDaysToPublishIgnoresRepublication(t *testing.T) {
+	fixture := newFixture(t)
+	vehicle := fixture.addPublication(t, 60, 2)
+
+	fixture.ChangeStatus(t, fixture.admin, vehicle.ID, inventory.Unpublish)
+	fixture.ChangeStatus(t, fixture.admin, vehicle.ID, inventory.Publish)
 
 	assert.Equal(t, new(2.0), fixture.getMedianDaysToPublish(t))
 }
