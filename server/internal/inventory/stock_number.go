@@ -77,12 +77,13 @@ func (numbering *stockNumbering) recordNumber(stockNumber string) {
 	}
 }
 
-// loadSeries returns the series of the vehicle that came into stock last. Many stores number new
-// and used vehicles apart, so a vehicle of the same kind as condition is preferred.
+// loadSeries returns the series of the vehicle that came into stock last, where one that was
+// entered with a future date ranks below the others. Many stores number new and used vehicles
+// apart, so a vehicle of the same kind as condition is preferred.
 func (numbering *stockNumbering) loadSeries(condition api.Condition) (stockSeries, error) {
 	vehicles := numbering.db.Model(&api.Vehicle{}).Where("location_id = ?", numbering.locationID).Session(&gorm.Session{})
 	newest := vehicles.Select("stock_number").Where("stock_number ~ ?", stockNumberPattern).
-		Order("stock_date DESC, created_at DESC").Limit(1).Session(&gorm.Session{})
+		Order("stock_date > created_at + interval '1 day', stock_date DESC, created_at DESC").Limit(1).Session(&gorm.Session{})
 	newestOfSameKind := newest.Where("(condition = 'new') = ?", condition == api.ConditionNew)
 
 	var newestNumber string

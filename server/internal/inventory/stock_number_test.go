@@ -75,3 +75,11 @@ func TestConcurrentCreatesGetConsecutiveStockNumbers(t *testing.T) {
 	require.Equal(t, map[string]int{"ok": 32}, outcomes)
 	assert.Equal(t, "1033", fixture.suggestStockNumber(t, ""))
 }
+
+func TestSuggestStockNumberIgnoresVehicleWithFutureStockDate(t *testing.T) {
+	fixture := newFixture(t)
+	fixture.createDraft(t, api.VehicleFields{StockNumber: "LOANER1", StockDate: "2199-12-20"})
+	fixture.createDraft(t, api.VehicleFields{StockNumber: "U502"})
+
+	assert.Equal(t, "U503", fixture.suggestStockNumber(t, ""))
+}
