@@ -87,6 +87,7 @@ CREATE INDEX history_entries_vehicle_index ON history_entries (vehicle_id, chang
 CREATE TABLE idempotency_keys (
     user_id uuid NOT NULL,
     key text NOT NULL,
+    fingerprint text NOT NULL,
     vehicle_id uuid NOT NULL,
     -- The answer to an upload, which a retry gets even after the photo was deleted.
     photo jsonb,

@@ -69,3 +69,12 @@ func TestEditOfUnknownVehicleIsNotFound(t *testing.T) {
 
 	require.ErrorIs(t, fixture.tryUpdate(t, fixture.admin, unknown, `{"mileage": 1}`), apperror.ErrNotFound)
 }
+
+func TestEditOfDealerCostAloneKeepsLastEditor(t *testing.T) {
+	fixture := newFixture(t)
+	draft := fixture.CreateDraft(t, fixture.specialist, fixture.locationID, api.VehicleFields{})
+
+	fixture.UpdateVehicle(t, fixture.admin, draft, `{"dealerCost": 20000}`)
+
+	assert.Equal(t, "Inventory Specialist", fixture.reloadVehicle(t, draft).UpdatedBy)
+}

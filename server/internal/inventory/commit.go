@@ -17,6 +17,8 @@ type ChangeRequest struct {
 	VehicleID uuid.UUID
 	// IdempotencyKey is optional. A request that repeats one succeeds and changes nothing.
 	IdempotencyKey string
+	// fingerprint tells an edit or a status change from another request with the same key.
+	fingerprint string
 }
 
 // changeResult is what a client may see of a committed change.
@@ -40,7 +42,7 @@ func (service *Service) changeVehicle(ctx context.Context, request ChangeRequest
 // commitChange saves the change that prepare describes, and announces it after the commit.
 func (service *Service) commitChange(ctx context.Context, request ChangeRequest, prepare func(tx *gorm.DB, pending *change) (*transaction, error)) (changeResult, error) {
 	var locked *transaction
-	pending := change{idempotencyKey: request.IdempotencyKey}
+	pending := change{request: request}
 	err := service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if locked, err = prepare(tx, &pending); err != nil {
 			return err

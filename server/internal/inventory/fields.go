@@ -87,7 +87,7 @@ func trimText(text *string) *string {
 	return &trimmed
 }
 
-// DiffFields lists the fields whose values differ, in alphabetical order.
+// DiffFields lists the fields whose values differ.
 func DiffFields(before, after api.VehicleFields) []api.FieldChange {
 	changes := []api.FieldChange{}
 	oldValues, newValues := reflect.ValueOf(before), reflect.ValueOf(after)

@@ -27,7 +27,7 @@ type historyEntry struct {
 	CreatedAt    time.Time
 }
 
-func newHistoryEntry(pending change, actor access.Actor) historyEntry {
+func newHistoryEntry(pending change, actor access.Actor, createdAt time.Time) historyEntry {
 	changes := DiffFields(pending.before.VehicleFields, pending.after.VehicleFields)
 	return historyEntry{
 		LocationID:     pending.after.LocationID,
@@ -39,7 +39,7 @@ func newHistoryEntry(pending change, actor access.Actor) historyEntry {
 		IsRestricted:   pending.action == api.ActivityActionUpdated && len(redactFieldChanges(changes, api.RoleInventory)) == 0,
 		ActorID:        actor.UserID,
 		ActorName:      actor.DisplayName,
-		CreatedAt:      pending.after.UpdatedAt,
+		CreatedAt:      createdAt,
 	}
 }
 

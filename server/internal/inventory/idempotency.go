@@ -2,6 +2,8 @@ package inventory
 
 import (
 	"context"
+	"crypto/sha256"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
@@ -10,7 +12,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"lotside/internal/access"
 	"lotside/internal/api"
 	"lotside/internal/apperror"
 	"lotside/internal/database"
@@ -27,16 +28,24 @@ var ErrIdempotencyKeyReused = apperror.New(http.StatusUnprocessableEntity, "idem
 type idempotencyKey struct {
 	UserID         uuid.UUID
 	Key            string
+	Fingerprint    string
 	VehicleID      uuid.UUID
 	Photo          *api.Photo `gorm:"serializer:json"`
 	AppliedVersion int
 	CreatedAt      time.Time
 }
 
-func newIdempotencyKey(pending change, actor access.Actor) *idempotencyKey {
+func hashRequest(content any) string {
+	// Marshal cannot fail for a decoded request, and sorts the keys of a patch.
+	encoded, _ := json.Marshal(content)
+	return fmt.Sprintf("%.16x", sha256.Sum256(encoded))
+}
+
+func newIdempotencyKey(pending change) *idempotencyKey {
 	return &idempotencyKey{
-		UserID:         actor.UserID,
-		Key:            pending.idempotencyKey,
+		UserID:         pending.request.Actor.UserID,
+		Key:            pending.request.IdempotencyKey,
+		Fingerprint:    pending.request.fingerprint,
 		VehicleID:      pending.after.ID,
 		Photo:          pending.getAddedPhoto(),
 		AppliedVersion: pending.after.Version,
@@ -91,7 +100,8 @@ func (service *Service) findIdempotencyKey(ctx context.Context, request ChangeRe
 		return nil, fmt.Errorf("load idempotency key of user %s: %w", request.Actor.UserID, err)
 	}
 	// VehicleID is nil when a client leaves the id of a new vehicle to the server.
-	if request.VehicleID != uuid.Nil && request.VehicleID != record.VehicleID {
+	isOtherVehicle := request.VehicleID != uuid.Nil && request.VehicleID != record.VehicleID
+	if isOtherVehicle || request.fingerprint != record.Fingerprint {
 		return nil, ErrIdempotencyKeyReused
 	}
 	return &record, nil

@@ -155,3 +155,12 @@ func TestKeyCleanupDeletesKeyOf181Days(t *testing.T) {
 	_, err := fixture.updateWithKey(t, fixture.admin, base, `{"mileage": 1}`)
 	require.ErrorIs(t, err, inventory.ErrVersionConflict)
 }
+
+func TestDifferentPatchWithUsedKeyIsRefused(t *testing.T) {
+	fixture := newFixture(t)
+	base := fixture.createKeyedEdit(t)
+
+	_, err := fixture.updateWithKey(t, fixture.admin, base, `{"mileage": 2}`)
+
+	require.ErrorIs(t, err, inventory.ErrIdempotencyKeyReused)
+}

@@ -26,17 +26,15 @@ var (
 	Restore   = Transition{api.ActivityActionRestored, api.VehicleStatusArchived, api.VehicleStatusDraft, "Only an archived vehicle can be restored."}
 )
 
-// ChangeStatus applies transition. A restored vehicle is back in stock from today.
+// ChangeStatus applies transition. A restored vehicle is back in stock from today. Every success
+// raises the version, because a client takes the step to appliedVersion for its own change.
 func (service *Service) ChangeStatus(ctx context.Context, request ChangeRequest, transition Transition) (api.SavedVehicle, error) {
+	request.fingerprint = hashRequest(transition.action)
 	result, err := service.changeVehicle(ctx, request, func(locked *transaction, pending *change) error {
 		if transition.from != "" && transition.from != pending.before.Status {
 			return apperror.New(http.StatusUnprocessableEntity, "invalid_transition", transition.refusalMessage)
 		}
 		pending.action = transition.action
-		pending.isEmpty = transition.to == pending.before.Status
-		if pending.isEmpty {
-			return nil
-		}
 		return locked.applyTransition(&pending.after, transition)
 	})
 	return result.vehicle, err

@@ -91,3 +91,12 @@ func TestRestoreSetsStockDateToToday(t *testing.T) {
 	dateAfter := fixture.createDraft(t, api.VehicleFields{}).StockDate
 	assert.Contains(t, []calendar.Date{dateBefore, dateAfter}, fixture.reloadVehicle(t, vehicle).StockDate)
 }
+
+func TestArchivingArchivedVehicleRaisesVersion(t *testing.T) {
+	fixture := newFixture(t)
+	archived := fixture.ChangeStatus(t, fixture.admin, fixture.createDraft(t, api.VehicleFields{}).ID, inventory.Archive)
+
+	actual := fixture.ChangeStatus(t, fixture.specialist, archived.ID, inventory.Archive)
+
+	assert.Equal(t, 3, actual.Version)
+}

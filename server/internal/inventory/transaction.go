@@ -48,8 +48,8 @@ type change struct {
 	before api.Vehicle
 	after  api.Vehicle
 	// isEmpty marks an action that found the vehicle as it would have left it.
-	isEmpty        bool
-	idempotencyKey string
+	isEmpty bool
+	request ChangeRequest
 	// photos is set by an action on photos.
 	photos *PhotoChange
 }
@@ -112,16 +112,18 @@ func (locked *transaction) saveChange(pending *change) error {
 		locked.changeSequence++
 		locked.hasChanges = true
 		pending.after.ChangeSequence = locked.changeSequence
-		pending.after.UpdatedAt = locked.tx.NowFunc()
-		pending.after.UpdatedBy = locked.actor.DisplayName
-		entry := newHistoryEntry(*pending, locked.actor)
+		entry := newHistoryEntry(*pending, locked.actor, locked.tx.NowFunc())
+		// Every role sees these two, so they must not reveal an edit of dealer cost.
+		if !entry.IsRestricted {
+			pending.after.UpdatedAt, pending.after.UpdatedBy = entry.CreatedAt, entry.ActorName
+		}
 		statements = append(statements,
 			builder.Exec("UPDATE location_sequences SET change_sequence = ? WHERE location_id = ?", locked.changeSequence, locked.locationID),
 			buildVehicleWrite(builder, pending.after, entry),
 			builder.Create(&entry))
 	}
-	if pending.idempotencyKey != "" {
-		statements = append(statements, builder.Create(newIdempotencyKey(*pending, locked.actor)))
+	if pending.request.IdempotencyKey != "" {
+		statements = append(statements, builder.Create(newIdempotencyKey(*pending)))
 	}
 	if err := execTogether(locked.tx, statements); err != nil {
 		return fmt.Errorf("save vehicle %s: %w", pending.after.ID, err)

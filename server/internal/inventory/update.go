@@ -17,6 +17,7 @@ import (
 // UpdateVehicle applies a patch to the version that it was made from. A patch that changes no
 // value succeeds and keeps the version.
 func (service *Service) UpdateVehicle(ctx context.Context, request ChangeRequest, update api.VehicleUpdate) (api.SavedVehicle, error) {
+	request.fingerprint = hashRequest(update.Patch)
 	result, err := service.changeVehicle(ctx, request, func(locked *transaction, pending *change) error {
 		if _, setsCost := update.Patch[dealerCostFieldName]; setsCost && !access.CanSeeDealerCost(locked.role) {
 			return errDealerCostForbidden
