@@ -28,3 +28,11 @@ func TestBrowserGetsPageForRateLimit(t *testing.T) {
 
 	require.Contains(t, openInBrowser(t, server, "/account/reset-password"), "Try again in a minute.")
 }
+
+func TestAPIClientThatAcceptsHTMLGetsJSONError(t *testing.T) {
+	request := apitest.Request{Method: http.MethodGet, Path: "/me", Token: "expired", Headers: map[string]string{"Accept": "text/html, */*"}}
+
+	response := apitest.NewServer(t).Send(t, request)
+
+	require.JSONEq(t, `{"code": "unauthorized", "message": "Sign in to continue."}`, string(response.Body))
+}

@@ -53,7 +53,8 @@ func respondError(c *gin.Context, err error) {
 			slog.ErrorContext(c.Request.Context(), "request failed", "route", c.FullPath(), "error", err)
 		}
 	}
-	if c.NegotiateFormat(gin.MIMEJSON, gin.MIMEHTML) == gin.MIMEHTML {
+	isAPICall := c.GetHeader("Authorization") != "" || c.ContentType() == gin.MIMEJSON
+	if !isAPICall && c.NegotiateFormat(gin.MIMEJSON, gin.MIMEHTML) == gin.MIMEHTML {
 		respondErrorPage(c, refusal.Status)
 		return
 	}

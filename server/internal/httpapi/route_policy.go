@@ -21,8 +21,6 @@ type routePolicy struct {
 	isAnonymous bool
 	isUpload    bool
 	isStream    bool
-	// isWebsite marks the public output, which any origin may read.
-	isWebsite bool
 	// rateLimitGroup names the counter that a request uses; it is empty for no limit.
 	rateLimitGroup string
 }
@@ -58,9 +56,8 @@ func buildRoutePolicy(operation *openapi3.Operation) routePolicy {
 		isUpload:    operation.RequestBody != nil && operation.RequestBody.Value.Content["multipart/form-data"] != nil,
 		isStream: operation.Responses.Status(http.StatusSwitchingProtocols) != nil ||
 			success != nil && success.Value.Content["text/event-stream"] != nil,
-		isWebsite: slices.Contains(operation.Tags, "public"),
 	}
-	if policy.isWebsite || policy.isAnonymous && slices.Contains(operation.Tags, "auth") {
+	if slices.Contains(operation.Tags, "public") || policy.isAnonymous && slices.Contains(operation.Tags, "auth") {
 		policy.rateLimitGroup = operation.Tags[0]
 	}
 	return policy
