@@ -47,7 +47,11 @@ func (app *Application) Serve(ctx context.Context, listener net.Listener) error 
 		<-ctx.Done()
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
-		return server.Shutdown(shutdownCtx)
+		if err := server.Shutdown(shutdownCtx); err != nil {
+			slog.WarnContext(ctx, "close requests that outlasted the shutdown timeout", "timeout", shutdownTimeout.String())
+			return server.Close()
+		}
+		return nil
 	})
 	return group.Wait()
 }
