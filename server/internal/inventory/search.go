@@ -14,7 +14,8 @@ var searchWordReplacer = strings.NewReplacer("-", "", `\`, `\\`, "%", `\%`, "_",
 func MatchSearch(query string) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
 		for word := range strings.FieldsSeq(searchWordReplacer.Replace(query)) {
-			db = db.Where("search_text LIKE lower(?)", "%"+word+"%")
+			// The subquery is evaluated once, where a bare lower() would be for each row.
+			db = db.Where("search_text LIKE (SELECT lower(?))", "%"+word+"%")
 		}
 		return db
 	}
