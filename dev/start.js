@@ -61,7 +61,7 @@ function startMetro(settings) {
   return metro;
 }
 
-async function main() {
+async function startDevelopmentStack() {
   const { values: flags } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const settings = loadDevSettings();
   await checkPortsAreFree(settings);
@@ -91,7 +91,7 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.once(signal, () => process.exit(0));
 }
 
-main().then(process.exit, (error) => {
+startDevelopmentStack().then(process.exit, (error) => {
   console.error(error.message);
   process.exit(1);
 });

@@ -134,7 +134,10 @@ for (const platform of ['ios', 'android']) {
     });
 
     test('the bytecode is under 7 MB', () => {
-      expect(readBytecode(platform).length).toBeLessThan(MAX_BYTECODE_BYTES);
+      const byteCount = readBytecode(platform).length;
+
+      console.log(`The ${platform} bytecode has ${byteCount} bytes.`);
+      expect(byteCount).toBeLessThan(MAX_BYTECODE_BYTES);
     });
 
     test('the bundle has no module from dev/, e2e/ or test/', () => {
