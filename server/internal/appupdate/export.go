@@ -22,6 +22,7 @@ type export struct {
 	files           fs.FS
 	expoConfig      json.RawMessage
 	runtimeVersion  string
+	apiURL          string
 	filesByPlatform map[api.Platform]platformFiles
 }
 
@@ -42,6 +43,9 @@ func readExport(files fs.FS) (export, error) {
 	}
 	var appConfig struct {
 		RuntimeVersion string `json:"runtimeVersion"`
+		Extra          struct {
+			APIURL string `json:"apiUrl"`
+		} `json:"extra"`
 	}
 	expoConfig, err := readJSONFile(files, "expoConfig.json", &appConfig)
 	if err != nil {
@@ -50,7 +54,7 @@ func readExport(files fs.FS) (export, error) {
 	if appConfig.RuntimeVersion == "" {
 		return export{}, errors.New("expoConfig.json has no runtimeVersion")
 	}
-	return export{files, expoConfig, appConfig.RuntimeVersion, metadata.FileMetadata}, nil
+	return export{files, expoConfig, appConfig.RuntimeVersion, appConfig.Extra.APIURL, metadata.FileMetadata}, nil
 }
 
 func readJSONFile(files fs.FS, name string, target any) ([]byte, error) {

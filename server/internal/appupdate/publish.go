@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"strings"
 
 	"gorm.io/gorm"
 
@@ -25,6 +26,10 @@ func (service *Service) PublishUpdate(ctx context.Context, files fs.FS, key *rsa
 	source, err := readExport(files)
 	if err != nil {
 		return nil, err
+	}
+	// An update sets the phones' server address. No release build uses a server without HTTPS.
+	if strings.HasPrefix(service.publicURL, "https://") && !strings.EqualFold(source.apiURL, service.publicURL) {
+		return nil, fmt.Errorf("the export has APP_SERVER_URL %q, but PUBLIC_URL is %q", source.apiURL, service.publicURL)
 	}
 	db := service.db.WithContext(ctx)
 	var updates []AppUpdate

@@ -22,6 +22,8 @@ import (
 // firstBundleHash is the unpadded base64url SHA-256 of "first".
 const firstBundleHash = "p5N7ZLjKpY8Dchu2us9ceMsjX-vg5wsbhM2ZVBRhoI4"
 
+const publicConfig = `{"name":"Lotside","runtimeVersion":"1.0.0","extra":{"apiUrl":"https://lotside.example.com"}}`
+
 var generateKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, 2048) })
 
 type fixture struct {
@@ -38,7 +40,7 @@ func newFixture(t *testing.T) fixture {
 
 func buildExport(bundle string) fstest.MapFS {
 	return fstest.MapFS{
-		"expoConfig.json": {Data: []byte(`{"name":"Lotside","runtimeVersion":"1.0.0"}`)},
+		"expoConfig.json": {Data: []byte(publicConfig)},
 		"metadata.json":   {Data: []byte(`{"fileMetadata":{"ios":{"bundle":"index.hbc","assets":[{"path":"assets\\abc123","ext":"png"}]}}}`)},
 		"index.hbc":       {Data: []byte(bundle)},
 		"assets/abc123":   {Data: []byte("image")},
@@ -102,7 +104,16 @@ func TestManifestKeysAssetByExportedFileName(t *testing.T) {
 func TestManifestIncludesPublicConfig(t *testing.T) {
 	content := decodeManifest(t, newFixture(t).publishBundle(t, "first"))
 
-	require.JSONEq(t, `{"name":"Lotside","runtimeVersion":"1.0.0"}`, string(content.Extra.ExpoClient))
+	require.JSONEq(t, publicConfig, string(content.Extra.ExpoClient))
+}
+
+func TestPublishUpdateRefusesExportForOtherServer(t *testing.T) {
+	f := newFixture(t)
+	f.service.publicURL = "https://staging.example.com"
+
+	_, err := f.service.PublishUpdate(t.Context(), buildExport("first"), f.key)
+
+	require.EqualError(t, err, `the export has APP_SERVER_URL "https://lotside.example.com", but PUBLIC_URL is "https://staging.example.com"`)
 }
 
 func TestFindUpdateIgnoresOtherPlatform(t *testing.T) {
