@@ -61,8 +61,8 @@ func (source *column) findRow(rows []spreadsheet.Row, predicate func(text string
 	return spreadsheet.Row{}, false
 }
 
-func (source *column) containsTerm(rows []spreadsheet.Row, synonyms vocabulary.Synonyms) bool {
-	_, isFound := source.findRow(rows, func(text string) bool { return synonyms.FindTerm(text) != "" })
+func (source *column) containsText(rows []spreadsheet.Row, predicate func(text string) bool) bool {
+	_, isFound := source.findRow(rows, predicate)
 	return isFound
 }
 
@@ -114,19 +114,24 @@ func findCandidate(source *column, rows []spreadsheet.Row) headerMatch {
 	match := matchHeader(source.header)
 	switch match.fieldName {
 	case "condition":
-		if source.containsTerm(rows, conditions) || !source.hasValues() {
+		if source.containsText(rows, isUnambiguousCondition) || !source.hasValues() {
 			return match
 		}
-		if source.containsTerm(rows, vocabulary.Bodies) {
+		if source.containsText(rows, func(text string) bool { return vocabulary.Bodies.FindTerm(text) != "" }) {
 			return headerMatch{fieldName: "body", rank: len(headersByField["body"]) + match.rank}
 		}
 		return headerMatch{}
 	case FieldPhotos:
-		if _, hasURL := source.findRow(rows, urlStartPattern.MatchString); !hasURL {
+		if !source.containsText(rows, urlStartPattern.MatchString) {
 			return headerMatch{}
 		}
 	}
 	return match
+}
+
+// isUnambiguousCondition leaves out "C", which is also a grade, and a car as opposed to a truck.
+func isUnambiguousCondition(text string) bool {
+	return conditions.FindTerm(text) != "" && vocabulary.FoldName(text) != "c"
 }
 
 func applyMapping(columns []*column, mapping ColumnMapping) error {

@@ -65,6 +65,12 @@ func TestParseMapsColumns(t *testing.T) {
 		{"Type as the condition", "Type", "U", api.VehicleFields{Condition: "used"}},
 		{"Type as the body", "Type", "Sedan", api.VehicleFields{Body: new("Sedan")}},
 		{"a Condition that is a grade", "condition,state_of_vehicle", "good,CPO", api.VehicleFields{Condition: "certified"}},
+		{"a Type whose C means a car", "Type", "C", api.VehicleFields{}},
+		{"past a code to its name", "Model #,Model", "CM8263,Accord", api.VehicleFields{Model: new("Accord")}},
+		{"an invoice number as no cost", "Invoice #", "48211", api.VehicleFields{}},
+		{"a percentage as no price", "% Price", "98", api.VehicleFields{}},
+		{"one-letter codes", "Trans,Fuel", "A,G", api.VehicleFields{Transmission: new("Automatic"), Fuel: new("Gasoline")}},
+		{"a database's zero date as no date", "Date In", "1/1/1900 12:00:00 AM", api.VehicleFields{}},
 		{"a certified used vehicle", "NewUsed,Certified", "USED,TRUE", api.VehicleFields{Condition: "certified"}},
 		{"a new vehicle marked certified", "NewUsed,Certified", "N,Yes", api.VehicleFields{Condition: "new"}},
 		{"Photos as a count", "Photos", "23", api.VehicleFields{}},
@@ -73,6 +79,7 @@ func TestParseMapsColumns(t *testing.T) {
 		{"kilometers in the header", "Odometer (km)", "7560", api.VehicleFields{Mileage: new(4698)}},
 		{"kilometers as the header", "Kilometers", "7560", api.VehicleFields{Mileage: new(4698)}},
 		{"kilometers in a unit column", "mileage.value,mileage.unit", "7560,KM", api.VehicleFields{Mileage: new(4698)}},
+		{"kilometers in a UOM column", "Odometer,Odometer UOM", "7560,KM", api.VehicleFields{Mileage: new(4698)}},
 		{"dollars in the header and the cell", "Price ($)", "$25000", api.VehicleFields{ListPrice: newPrice(25000)}},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
@@ -90,10 +97,12 @@ func TestParseReportsRowErrors(t *testing.T) {
 		expectedCode         string
 	}{
 		{"a currency in the header", "Price (CAD)", "$25000", new("Price (CAD)"), "foreign_currency"},
+		{"a currency sign that starts the header", "€ Price", "25000", new("€ Price"), "foreign_currency"},
 		{"a currency in its own column", "Price,Currency", "25000,EUR", new("Price"), "foreign_currency"},
 		{"a currency column beside a dollar sign", "Price,Currency", "25000 $,CAD", new("Price"), "foreign_currency"},
 		{"a stock number in scientific notation", "Stock", "1.20E+35", new("Stock"), "invalid"},
 		{"a model that became a date", "Model", "3-Sep", new("Model"), "invalid"},
+		{"a model that became a workbook's date", "Model", "2026-09-03", new("Model"), "invalid"},
 		{"text that is not UTF-8", "Color", "Caf\xE9", new("Color"), "invalid"},
 		{"a spreadsheet error", "Trim", "#REF!", new("Trim"), "invalid"},
 		{"an unknown disclaimer", "Disclaimer Titles", "Lease", new("Disclaimer Titles"), "unknown_disclaimer"},
@@ -182,6 +191,12 @@ func TestParseRefusesEverySlashDateOfDayFirstColumn(t *testing.T) {
 		RowNumber: 2, Column: new("Date In"), Code: "day_first_date",
 		Message: "“05/06/2025” is in a column whose dates aren't month first.",
 	}}, actual.Rows[0].Errors)
+}
+
+func TestParseReadsCAsCertifiedAmongOtherConditions(t *testing.T) {
+	actual := parseLines(t, Options{}, "VIN,Type", firstVIN+",C", secondVIN+",U")
+
+	require.Equal(t, api.ConditionCertified, actual.Rows[0].Fields.Condition)
 }
 
 func TestParseCountsAgeBackFromToday(t *testing.T) {

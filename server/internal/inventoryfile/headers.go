@@ -39,7 +39,7 @@ var headersByField = map[string][]string{
 	"extColor":       {"Exterior Color", "Ext Color", "Color", "Exterior"},
 	"intColor":       {"Interior Color", "Int Color", "Interior"},
 	"mileage":        {"Mileage", "Odometer", "Miles", "Mileage Value", "Odometer Reading", "Odo", "Kilometers", "Km", "Kms"},
-	fieldMileageUnit: {"Mileage Unit", "Odometer Unit", "Odometer Units"},
+	fieldMileageUnit: {"Mileage Unit", "Mileage Units", "Mileage UOM", "Odometer Unit", "Odometer Units", "Odometer UOM"},
 	"listPrice":      {"Internet Price", "Selling Price", "Price", "List Price", "Asking Price", "Sale Price", "Retail Price"},
 	"msrp":           {"MSRP", "Vehicle MSRP", "Sticker Price"},
 	"dealerCost":     {"Dealer Cost", "Unit Cost", "Cost", "Total Cost", "Invoice", "Invoice Price"},
@@ -66,7 +66,11 @@ type headerMatch struct {
 var (
 	matchesByHeader = indexHeaders()
 
-	headerNumberPattern = regexp.MustCompile(`\d+`)
+	// numberedFieldNames lists the fields that a header still names with "#" after it.
+	numberedFieldNames = []string{FieldVIN, "stockNumber", FieldPhotos}
+
+	headerNumberPattern   = regexp.MustCompile(`\d+`)
+	headerCurrencyPattern = regexp.MustCompile(`\p{Sc}`)
 	// headerUnitPattern splits headers such as "Odometer (km)", "Price $" and "price_usd".
 	headerUnitPattern = regexp.MustCompile(`^(.+?)[ _(\[]+([^ _(\[\])]+)[\])]?$`)
 
@@ -90,7 +94,7 @@ func foldHeader(header string) string {
 // matchHeader returns the zero value for an unknown header.
 func matchHeader(header string) headerMatch {
 	name, _ := splitHeaderUnit(header)
-	if match, isKnown := matchesByHeader[foldHeader(name)]; isKnown {
+	if match, isKnown := matchesByHeader[foldHeader(name)]; isKnown && !isCodeOrPercentage(name, match.fieldName) {
 		return match
 	}
 	// Photos also come in numbered columns, such as image[0].url.
@@ -98,6 +102,12 @@ func matchHeader(header string) headerMatch {
 		return match
 	}
 	return headerMatch{}
+}
+
+// isCodeOrPercentage checks the signs that foldHeader drops: "Model #" is not the model, and
+// "Invoice #" and "Cost %" are not the cost.
+func isCodeOrPercentage(header, fieldName string) bool {
+	return strings.Contains(header, "%") || strings.HasSuffix(header, "#") && !slices.Contains(numberedFieldNames, fieldName)
 }
 
 // splitHeaderUnit separates a distance unit or a currency from the rest of header.
@@ -109,7 +119,7 @@ func splitHeaderUnit(header string) (name, unit string) {
 	if match != nil && (distanceUnits.FindTerm(match[2]) != "" || isCurrency(match[2])) {
 		return match[1], match[2]
 	}
-	return header, ""
+	return header, headerCurrencyPattern.FindString(header)
 }
 
 // couldBePrice reports whether the admin may want an unknown header, such as "Price alt.", as the price.

@@ -11,6 +11,7 @@ import (
 	"golang.org/x/text/width"
 
 	"lotside/internal/api"
+	"lotside/internal/calendar"
 	"lotside/internal/csvcell"
 	"lotside/internal/vocabulary"
 )
@@ -22,6 +23,8 @@ var (
 	spreadsheetErrorPattern = regexp.MustCompile(`^#(REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|#+)$`)
 	// convertedTextPattern matches what a spreadsheet makes of the stock number 12E34 or a Saab 9-3.
 	convertedTextPattern = regexp.MustCompile(`(?i)^\d(\.\d+)?E\+\d+$|^\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$`)
+	// zeroDatePattern matches the epochs that databases export in place of a missing date.
+	zeroDatePattern = regexp.MustCompile(`^(0?1/0?1/(0001|1900|1970)|(0001|1900|1970)-01-01|0000-00-00)([T ][\d:.]+( AM|Z)?)?$`)
 	// zeroFractionPattern matches the model 1500 written as 1500.0, and not the trim 2.0.
 	zeroFractionPattern = regexp.MustCompile(`^(\d{2,})\.0+$`)
 	urlStartPattern     = regexp.MustCompile(`(?i)(?:^|[\s|,;])https?://`)
@@ -47,6 +50,10 @@ func newCellError(code, text, problem string) *cellError {
 	return &cellError{code: code, message: fmt.Sprintf("“%.40s” %s", text, problem)}
 }
 
+func newConvertedTextError(text string) *cellError {
+	return newCellError("invalid", text, "was turned into a number or a date by a spreadsheet. Format the column as Text and retype it.")
+}
+
 // cleanCell returns a cell's text without what exports add around it, or "" for no value.
 func cleanCell(cell string) string {
 	text := strings.Map(func(character rune) rune {
@@ -69,7 +76,7 @@ func cleanCell(cell string) string {
 		text = strings.TrimSuffix(quoted, `"`)
 	}
 	text = csvcell.UnescapeFormula(text)
-	if slices.ContainsFunc(emptyMarkers, func(marker string) bool { return strings.EqualFold(marker, text) }) {
+	if zeroDatePattern.MatchString(text) || slices.ContainsFunc(emptyMarkers, func(marker string) bool { return strings.EqualFold(marker, text) }) {
 		return ""
 	}
 	return norm.NFC.String(text)
@@ -92,7 +99,7 @@ func parseLongText(text string) (string, *cellError) {
 func parseShortText(text string) (string, *cellError) {
 	text = collapseSpaces(width.Fold.String(text))
 	if convertedTextPattern.MatchString(text) {
-		return "", newCellError("invalid", text, "was turned into a number or a date by a spreadsheet. Format the column as Text and retype it.")
+		return "", newConvertedTextError(text)
 	}
 	return parseLongText(zeroFractionPattern.ReplaceAllString(text, "$1"))
 }
@@ -100,6 +107,10 @@ func parseShortText(text string) (string, *cellError) {
 // newNameParser returns a parser of short text that spells it with format.
 func newNameParser(format func(name string) string) cellParser[string] {
 	return func(text string) (string, *cellError) {
+		// A workbook's cell that shows 3-Sep arrives as a whole date.
+		if calendar.Date(text).IsValid() {
+			return "", newConvertedTextError(text)
+		}
 		name, err := parseShortText(text)
 		return format(name), err
 	}

@@ -16,8 +16,8 @@ const (
 
 // TransmissionStyles translates transmission types. A gearbox with no clutch pedal is an automatic.
 var TransmissionStyles = NewSynonyms(map[string][]string{
-	Automatic: {"Auto", "Automated Manual Transmission", "Dual-Clutch Transmission", "Direct Drive"},
-	Manual:    {},
+	Automatic: {"A", "Auto", "Automated Manual Transmission", "Dual-Clutch Transmission", "Direct Drive"},
+	Manual:    {"M"},
 	CVT:       {"Continuously Variable Transmission", "Electronic Continuously Variable"},
 })
 

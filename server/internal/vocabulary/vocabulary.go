@@ -85,13 +85,13 @@ var Drivetrains = NewSynonyms(map[string][]string{
 
 // Fuels translates fuel types and electrification levels.
 var Fuels = NewSynonyms(map[string][]string{
-	Gasoline:      {"Gas", "Gasoline Fuel", "Unleaded"},
+	Gasoline:      {"G", "Gas", "Gasoline Fuel", "Unleaded"},
 	Electric:      {"BEV", "EV", "Electric Fuel System"},
 	Hybrid:        {"HEV", "Strong HEV", "Hybrid Fuel", "Gas/Electric Hybrid"},
 	PlugInHybrid:  {"PHEV", "Plug-In Electric/Gas"},
 	FlexFuel:      {"Flex", "Ethanol", "Flexible Fuel Vehicle", "Flex Fuel Capability"},
 	Hydrogen:      {"FCEV", "Fuel Cell", "Compressed Hydrogen"},
-	"Diesel":      {"Diesel Fuel"},
+	"Diesel":      {"D", "Diesel Fuel"},
 	"Natural gas": {"CNG", "Compressed Natural Gas", "Liquefied Natural Gas"},
 	"Propane":     {"Liquefied Petroleum Gas"},
 })
