@@ -40,7 +40,8 @@ func getDescription(source row) string {
 	if !hasText(source.Description) {
 		return fmt.Sprintf("%s for sale at %s in %s.", source.Title, source.location.Name, source.location.City)
 	}
-	return truncateText(getText(source.Description), maxDescriptionLength)
+	// A leading list marker would be escaped as a formula, and the ad would show the apostrophe.
+	return truncateText(strings.TrimPrefix(getText(source.Description), "- "), maxDescriptionLength)
 }
 
 func truncateText(text string, maxCharacterCount int) string {

@@ -71,6 +71,13 @@ func TestFeedEscapesFormulaInText(t *testing.T) {
 	require.Equal(t, "'=1+1", writeRow(t, adfeed.Meta, listing)["description"])
 }
 
+func TestFeedDropsLeadingListMarkerOfDescription(t *testing.T) {
+	listing := buildListing()
+	listing.Description = new("- One owner\n- Two keys")
+
+	require.Equal(t, "One owner - Two keys", writeRow(t, adfeed.Meta, listing)["description"])
+}
+
 func TestFeedDescribesListingWithoutDescription(t *testing.T) {
 	listing := buildListing()
 	listing.Description = nil
