@@ -11,7 +11,6 @@ import (
 
 	"lotside/internal/access"
 	"lotside/internal/api"
-	"lotside/internal/apperror"
 	"lotside/internal/vin/epa"
 	"lotside/internal/vin/vpic"
 )
@@ -39,11 +38,7 @@ func (decoder *Decoder) DecodeForActor(ctx context.Context, actor access.Actor, 
 			return api.DecodedVIN{}, err
 		}
 	}
-	vin := Normalize(text)
-	if Validate(vin) != nil {
-		return api.DecodedVIN{}, apperror.Invalid("A VIN has 17 letters and digits, with no I, O or Q.", apperror.Fields{"vin": "invalid"})
-	}
-	return decoder.Decode(ctx, vin, locationID)
+	return decoder.Decode(ctx, Normalize(text), locationID)
 }
 
 // Decode returns what is known of vin, which must pass Validate. With a locationID, that

@@ -1,10 +1,11 @@
 package vin
 
 import (
-	"errors"
 	"fmt"
 	"strings"
 	"unicode"
+
+	"lotside/internal/apperror"
 )
 
 // Length is the number of characters in a VIN.
@@ -22,7 +23,7 @@ const (
 var positionWeights = [Length]int{8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2}
 
 // ErrInvalid reports text that has the wrong length or a character that no VIN has.
-var ErrInvalid = errors.New("invalid VIN")
+var ErrInvalid = apperror.Invalid("A VIN has 17 letters and digits, with no I, O or Q.", apperror.Fields{"vin": "invalid"})
 
 // Normalize returns text in upper case, without white space, dashes or invisible characters.
 func Normalize(text string) string {
