@@ -1158,7 +1158,9 @@ components:
     IdempotencyKey:
       name: Idempotency-Key
       in: header
-      description: A request that repeats one of the user's keys succeeds and changes nothing.
+      description: >-
+        A repeated request with the same key succeeds and changes nothing. A different request with
+        one of the user's earlier keys gets 422 `idempotency_key_reused`.
       schema: { type: string, maxLength: 200 }
       x-go-type-skip-optional-pointer: true
       x-oapi-codegen-extra-tags: { binding: 'max=200' }

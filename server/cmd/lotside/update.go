@@ -33,7 +33,7 @@ func newUpdateRollbackCommand() *cobra.Command {
 		func(command *cobra.Command, app *application.Application, key *rsa.PrivateKey) ([]appupdate.AppUpdate, error) {
 			return app.AppUpdates.RollBackUpdate(command.Context(), runtimeVersion, key)
 		})
-	command.Flags().StringVar(&runtimeVersion, "runtime-version", "", "runtime version that `update publish` printed")
+	command.Flags().StringVar(&runtimeVersion, "runtime-version", "", "runtime version that update publish printed")
 	requireFlags(command, "runtime-version")
 	return command
 }
