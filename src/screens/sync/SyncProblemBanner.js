@@ -25,8 +25,8 @@ const BANNERS_BY_SYNC_STATE = {
   },
 };
 
-/** Shows a vehicle's conflict or rejection. A conflict that arises while it is in view opens at once. */
-export default function SyncProblemBanner({ vehicle }) {
+/** Shows a vehicle's conflict or rejection. With `opensNewConflict`, a new conflict opens at once. */
+export default function SyncProblemBanner({ vehicle, opensNewConflict }) {
   const navigation = useNavigation();
   const colors = useColors();
   const { id: vehicleId, syncState } = vehicle;
@@ -36,10 +36,10 @@ export default function SyncProblemBanner({ vehicle }) {
     const wasQueued =
       previous.current.vehicleId === vehicleId && previous.current.syncState === 'queued';
     previous.current = { vehicleId, syncState };
-    if (wasQueued && syncState === 'conflict' && navigation.isFocused()) {
+    if (opensNewConflict && wasQueued && syncState === 'conflict' && navigation.isFocused()) {
       navigation.navigate('Conflict', { vehicleId });
     }
-  }, [navigation, vehicleId, syncState]);
+  }, [navigation, opensNewConflict, vehicleId, syncState]);
 
   const banner = BANNERS_BY_SYNC_STATE[syncState];
   if (!banner) return null;

@@ -31,7 +31,9 @@ test.each([
 test('opens the comparison when a save gets a 409', async () => {
   const vehicle = buildVehicle();
   const session = await createTestSession({ vehicles: [vehicle] });
-  const BannerScreen = () => <SyncProblemBanner vehicle={useVehicle(vehicle.id).vehicle} />;
+  const BannerScreen = () => (
+    <SyncProblemBanner opensNewConflict vehicle={useVehicle(vehicle.id).vehicle} />
+  );
   const { getCurrentRoute } = await renderScreen(BannerScreen, { session });
   session.inventory.editVehicle(vehicle.id, { mileage: 1 });
   await act(async () => {

@@ -17,6 +17,9 @@ import { useDetailForms } from './useDetailForms';
 import { useStatusChange } from './useStatusChange';
 import VehicleMenu from './VehicleMenu';
 
+// A comparison can show dealer cost and the internal note, so it never opens over these tabs.
+const CUSTOMER_FACING_TABS = ['overview', 'payments'];
+
 export default function VehicleDetail({ vehicle, initialTab = 'overview', headerProps }) {
   const [{ tab, focusedFieldName }, setTabState] = useState({ tab: initialTab });
   const { editForms, paymentForm, dirtyTabs } = useDetailForms(vehicle);
@@ -68,7 +71,7 @@ export default function VehicleDetail({ vehicle, initialTab = 'overview', header
         </>
       )}
       <DetailTabs activeTab={tab} dirtyTabs={dirtyTabs} onChange={openTab} />
-      <SyncProblemBanner vehicle={vehicle} />
+      <SyncProblemBanner vehicle={vehicle} opensNewConflict={!CUSTOMER_FACING_TABS.includes(tab)} />
 
       {tab === 'overview' && <OverviewTab vehicle={vehicle} onOpenTab={openTab} />}
       {tab === 'photos' && <PhotosTab vehicle={vehicle} />}

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPhoto } from '../../../test/builders';
+import { buildPhoto, buildVehicle } from '../../../test/builders';
 import { respondWithError } from '../../../test/fakeApi';
 import {
   disconnectSession,
@@ -9,12 +9,32 @@ import {
   pressControl,
 } from '../../../test/interactions';
 import { renderVehicleDetail } from '../../../test/renderVehicleDetail';
+import { waitForSyncState } from '../../../test/session';
 import { createDeferred } from '../../../test/syncHelpers';
 
 test.each(['overview', 'payments'])('%s shows no dealer cost or internal note', async (tab) => {
   await renderVehicleDetail({ tab, fields: { dealerCost: 21500, internalNote: 'Needs tires' } });
 
   expect(screen.queryByText(/21,500|margin|Needs tires/i)).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['overview', 'Subject'],
+  ['payments', 'Subject'],
+  ['pricing', 'Conflict'],
+])('after a dealer cost conflict arises on %s, the route is %s', async (tab, expectedRouteName) => {
+  const { session, getCurrentRoute } = await renderVehicleDetail({ tab });
+  const { device, engine, inventory } = session;
+  inventory.editVehicle('vehicle-1', { dealerCost: 21500 });
+  await act(async () => {
+    device.network.emit(false);
+    await engine.vehicleActions.savePatch(buildVehicle(), { dealerCost: 21000 }, 1);
+  });
+
+  await act(async () => device.network.emit(true));
+  await waitForSyncState(engine, 'vehicle-1', 'conflict');
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
 });
 
 test('a missing checklist item opens the tab that fixes it', async () => {
