@@ -15,25 +15,32 @@ import ListingPageCard from './ListingPageCard';
 import WebhookCard from './WebhookCard';
 
 const URL_RULES = requireText('Enter the address from your website provider.', {});
+// `reset` inherits the form's `resetOptions`, which keep typed text.
+const DISCARD_EDITS = { keepDirtyValues: false };
 
 export default function WebsiteForm({ website }) {
   const { showSuccess } = useToast();
   const saveMutation = useSaveWebhook();
   const form = useRequestForm({
     values: { url: website.webhook?.url ?? '' },
+    resetOptions: { keepDirtyValues: true },
     onSubmit: handleSave,
   });
   useUnsavedChanges(form.isDirty);
 
   async function handleSave({ url }) {
     const webhook = await saveMutation.mutateAsync(url);
-    form.reset({ url: webhook.url });
+    form.reset({ url: webhook.url }, DISCARD_EDITS);
     showSuccess('Webhook saved');
   }
 
   const actions = (
     <>
-      <AppButton variant="outlined" label="Cancel" onPress={() => form.reset()} />
+      <AppButton
+        variant="outlined"
+        label="Cancel"
+        onPress={() => form.reset(undefined, DISCARD_EDITS)}
+      />
       <AppButton grow label="Save webhook" loading={form.isSubmitting} onPress={form.submitForm} />
     </>
   );

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildVehicle } from '../../../test/builders';
 import { respondWithError } from '../../../test/fakeApi';
@@ -136,4 +136,27 @@ test('removes the webhook after confirmation', async () => {
   await pressButton('Remove');
 
   await waitFor(() => expect(screen.getByLabelText('Webhook address')).toHaveDisplayValue(''));
+});
+
+test('keeps a typed address when another admin saves a different one', async () => {
+  const { services, website } = await renderWebsite();
+  await enterText('Webhook address', 'https://example.com/typed');
+
+  website.webhook = WEBHOOK;
+  await act(() => services.queryClient.refetchQueries());
+
+  await screen.findByText('Signing secret');
+  expect(screen.getByLabelText('Webhook address')).toHaveDisplayValue('https://example.com/typed');
+  expect(screen.getByRole('button', { name: 'Save webhook' })).toBeEnabled();
+});
+
+test('Cancel restores the saved address', async () => {
+  await renderWebsite({ webhook: WEBHOOK });
+  await enterText('Webhook address', 'https://example.com/typed');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText('Webhook address')).toHaveDisplayValue(
+    'https://dealer.example.com/hook',
+  );
 });
