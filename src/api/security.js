@@ -1,6 +1,6 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-export async function reauthenticate(client, password) {
+export async function reauthenticateUser(client, password) {
   await client.post('/auth/reauthenticate', { password });
 }
 

@@ -9,11 +9,11 @@ import PasswordField from './form/PasswordField';
 
 /** Asks for the password before a change of second factors. See `useProtectedAction`. */
 export default function PasswordDialog({ visible, onConfirm, onDismiss }) {
-  const { reauthenticate } = useSecurityActions();
+  const { reauthenticateUser } = useSecurityActions();
   const form = useRequestForm({ defaultValues: { password: '' }, onSubmit: handleSubmit });
 
   async function handleSubmit({ password }) {
-    await reauthenticate(password);
+    await reauthenticateUser(password);
     form.reset();
     onConfirm();
   }

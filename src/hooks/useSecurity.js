@@ -46,7 +46,7 @@ export function useSecurityActions() {
   return {
     addPasskey,
     deletePasskey: (passkeyId) => applyPasskeyChange(securityApi.deletePasskey(client, passkeyId)),
-    reauthenticate: (password) => securityApi.reauthenticate(client, password),
+    reauthenticateUser: (password) => securityApi.reauthenticateUser(client, password),
     changePassword: (request) => securityApi.changePassword(client, request),
     startMfaEnrollment: () => securityApi.startMfaEnrollment(client),
     completeMfaEnrollment: (code) =>

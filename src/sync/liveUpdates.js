@@ -86,10 +86,10 @@ export function createLiveUpdates({
 
   function applyConnectivity() {
     if (connectivity.isOnline()) {
-      realtime.connect();
+      realtime.openSocket();
       refreshLocations();
     } else {
-      realtime.disconnect();
+      realtime.closeSocket();
     }
   }
 
@@ -112,14 +112,14 @@ export function createLiveUpdates({
     /** Replaces the socket, which the OS may have dropped in the background without an event. */
     resume() {
       if (unsubscribe) {
-        realtime.disconnect();
+        realtime.closeSocket();
         applyConnectivity();
       }
     },
     stop() {
       unsubscribe?.();
       unsubscribe = null;
-      realtime.disconnect();
+      realtime.closeSocket();
     },
   };
 }

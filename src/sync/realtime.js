@@ -2,7 +2,7 @@
 const SILENCE_TIMEOUT_MS = 25_000;
 
 /**
- * Keeps a socket open and subscribed to one location between `connect` and `disconnect`.
+ * Keeps a socket open and subscribed to one location between `openSocket` and `closeSocket`.
  * `onClose(code)` reports each unrequested close; `code` is undefined after a timeout.
  */
 export function createRealtimeClient({
@@ -29,7 +29,7 @@ export function createRealtimeClient({
     timer = setTimeout(callback, delay);
   }
 
-  function disconnect() {
+  function closeSocket() {
     clearTimeout(timer);
     if (socket) {
       Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
@@ -40,8 +40,8 @@ export function createRealtimeClient({
   }
 
   function handleClose(event) {
-    disconnect();
-    restartTimer(connect, getRetryDelay(failureCount));
+    closeSocket();
+    restartTimer(openSocket, getRetryDelay(failureCount));
     failureCount += 1;
     onClose(event?.code);
   }
@@ -59,7 +59,7 @@ export function createRealtimeClient({
   }
 
   /** Skips a pending reconnect delay. Does nothing while there is a socket. */
-  function connect() {
+  function openSocket() {
     if (socket) {
       return;
     }
@@ -79,5 +79,5 @@ export function createRealtimeClient({
     }
   }
 
-  return { connect, disconnect, subscribeToLocation };
+  return { openSocket, closeSocket, subscribeToLocation };
 }

@@ -15,7 +15,7 @@ function connectClient() {
     onClose,
   });
   realtime.subscribeToLocation('location-1');
-  realtime.connect();
+  realtime.openSocket();
   sockets[0].emitOpen();
   return { realtime, sockets, onClose };
 }
@@ -76,11 +76,11 @@ test('keeps a socket that receives heartbeats', () => {
   expect(sockets[0].isClosed).toBe(false);
 });
 
-test('does not reconnect after disconnect', () => {
+test('does not reconnect after closeSocket', () => {
   const { realtime, sockets } = connectClient();
   sockets[0].emitClose(1006);
 
-  realtime.disconnect();
+  realtime.closeSocket();
   jest.advanceTimersByTime(60_000);
 
   expect(sockets).toHaveLength(1);
