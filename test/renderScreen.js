@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import UiProvider from '../src/components/UiProvider';
@@ -11,6 +12,9 @@ const TARGET_ROUTE_NAMES = `Main Inventory WhatsNew Settings Dashboard Activity 
   FinanceDefaults Disclaimers LocationDetails`.split(/\s+/);
 
 const Stack = createNativeStackNavigator();
+
+// React Native's ScrollView mock has no native tag, which Reanimated needs to observe scrolling.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 function BlankScreen() {
   return null;

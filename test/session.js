@@ -1,4 +1,5 @@
-import { cleanup, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup, waitFor } from '@testing-library/react-native';
 
 import { DeviceProvider } from '../src/context/DeviceContext';
 import { ServicesProvider } from '../src/context/SessionContext';
@@ -12,6 +13,9 @@ import { serveInventory } from './fakeInventory';
 const TEST_API_URL = 'https://lotside.example.com';
 
 const runningServices = [];
+
+// react-query notifies components from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction(act);
 
 afterEach(async () => {
   cleanup();

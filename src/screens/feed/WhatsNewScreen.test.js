@@ -4,6 +4,9 @@ import { renderScreen } from '../../../test/renderScreen';
 import { createTestSession } from '../../../test/session';
 import WhatsNewScreen from './WhatsNewScreen';
 
+// FlatList renders more rows from a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 function buildFeedItem(title) {
   return { id: title, title, body: 'Body', imageUrl: null, publishedAt: '2027-01-05T12:00:00Z' };
 }
