@@ -1,14 +1,30 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { ANGLES, drawVehicle, PICTURE_SIZE } from '../pictures/drawVehicle';
+import { drawVehicle, PICTURE_SIZE } from '../pictures/drawVehicle';
 import FakeBarcodeScanner from './FakeBarcodeScanner';
 
 const GRANTED_PERMISSION = { status: 'granted', granted: true, canAskAgain: true };
 const CAPTURE_DURATION_MS = 150;
+// The closest drawn angle for each entry of the app's `SHOT_LIST`.
+const SHOT_ANGLES = [
+  'frontQuarter',
+  'driverSide',
+  'rear',
+  'rearQuarter',
+  'passengerSide',
+  'wheel',
+  'front',
+  'headlight',
+  'steeringWheel',
+  'odometer',
+  'dashboard',
+  'touchscreen',
+  'taillight',
+];
 
 function getSamplePhotoUri(photoIndex) {
-  const angle = ANGLES[photoIndex % ANGLES.length];
+  const angle = SHOT_ANGLES[photoIndex % SHOT_ANGLES.length];
   const svg = drawVehicle({ body: 'SUV', color: 'Blue', angle });
   return `data:image/svg+xml;base64,${btoa(svg)}`;
 }

@@ -40,6 +40,7 @@ const VIEWS_BY_ANGLE = {
   steeringWheel: ({ mileage }) => drawCloseUp(drawDashboard(mileage), 1.8, 242, 390),
   touchscreen: ({ mileage }) => drawCloseUp(drawDashboard(mileage), 2, 570, 340),
   odometer: ({ mileage }) => drawOdometer(mileage),
+  frontQuarter: ({ style }) => drawCloseUp(drawLot() + drawSide(style), 1.3, 310, 330),
 };
 
 const ANGLES = Object.keys(VIEWS_BY_ANGLE);
