@@ -38,7 +38,13 @@ function formatOtherFieldLabel({ fieldName, updatedBy }, editorNames) {
 }
 
 /** A field that both sides changed has no default, so nobody's edit is overwritten unseen. */
-export default function ConflictForm({ conflict, location, onSubmit, onDiscardDraft }) {
+export default function ConflictForm({
+  conflict,
+  location,
+  isSubmitting,
+  onSubmit,
+  onDiscardDraft,
+}) {
   const { isDuplicateVin, fields, theirOtherFields, theirVehicle } = conflict;
   const [choicesByFieldName, setChoicesByFieldName] = useState({});
   const getChoice = ({ fieldName, isOverlap }) =>
@@ -102,6 +108,7 @@ export default function ConflictForm({ conflict, location, onSubmit, onDiscardDr
             undecidedCount > 0 ? `Choose ${formatCount(undecidedCount, 'field')}` : submitLabel
           }
           disabled={undecidedCount > 0 || hasErrors}
+          loading={isSubmitting}
           onPress={() => onSubmit(keptFieldNames)}
         />
       </ActionBar>

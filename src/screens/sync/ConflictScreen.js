@@ -1,3 +1,5 @@
+import { useMutation } from '@tanstack/react-query';
+
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { useConflict } from '../../hooks/useConflict';
@@ -11,14 +13,17 @@ export default function ConflictScreen({ navigation, route }) {
   const { conflict, location, resolveConflict } = useConflict(route.params.vehicleId);
   const requestDiscard = useDiscardChanges();
   const { showSuccess, showError } = useToast();
+  const resolution = useMutation({
+    mutationFn: resolveConflict,
+    onError: (error) => showError(error.message),
+  });
 
-  async function handleSubmit(keptFieldNames) {
-    try {
-      await resolveConflict(keptFieldNames);
-    } catch (error) {
-      showError(error.message);
-      return;
-    }
+  function handleSubmit(keptFieldNames) {
+    // react-query skips a callback given here if the user has left the screen meanwhile.
+    resolution.mutate(keptFieldNames, { onSuccess: handleResolved });
+  }
+
+  function handleResolved() {
     if (conflict.isDuplicateVin) {
       showSuccess(`Moved to stock ${conflict.theirVehicle.stockNumber}`);
       // The previous screen may show the draft, which no longer exists.
@@ -43,6 +48,7 @@ export default function ConflictScreen({ navigation, route }) {
           key={conflict.theirVehicle.version}
           conflict={conflict}
           location={location}
+          isSubmitting={resolution.isPending}
           onSubmit={handleSubmit}
           onDiscardDraft={handleDiscardDraft}
         />

@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildVehicle } from '../../../test/builders';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestSession, waitForEmptyOutbox, waitForSyncState } from '../../../test/session';
+import { createDeferred } from '../../../test/syncHelpers';
 import ConflictScreen from './ConflictScreen';
 
 async function renderConflict({ myPatch, theirPatch }) {
@@ -32,8 +34,6 @@ async function renderDuplicateVin(theirFields) {
   };
 }
 
-const pressOption = (name) => userEvent.press(screen.getByRole('radio', { name }));
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const PRICE_CONFLICT = { myPatch: { listPrice: 24000 }, theirPatch: { listPrice: 23000 } };
 
 test('shows both values and who made the other edit', async () => {
@@ -69,11 +69,41 @@ test.each([
 ])('%s leaves a listPrice of %i on the server', async (option, expectedPrice) => {
   const { engine, inventory } = await renderConflict(PRICE_CONFLICT);
 
-  await pressOption(option);
+  await pressControl('radio', option);
   await pressButton('Save choices');
   await waitForEmptyOutbox(engine);
 
   expect(inventory.getVehicle('vehicle-1').listPrice).toBe(expectedPrice);
+});
+
+describe('while a save waits for photos to be resized', () => {
+  async function startSave() {
+    const context = await renderConflict(PRICE_CONFLICT);
+    const resize = createDeferred();
+    jest.spyOn(context.engine.uploadQueue, 'waitUntilIdle').mockReturnValueOnce(resize.promise);
+    await pressControl('radio', /Keep mine/);
+    await pressButton('Save choices');
+    return { ...context, resize };
+  }
+
+  test('disables Save choices', async () => {
+    await startSave();
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Save choices' })).toBeDisabled(),
+    );
+  });
+
+  test('a screen that the user opens stays open after the save', async () => {
+    const { engine, resize, navigationRef, getCurrentRoute } = await startSave();
+    await pressButton('Back');
+    await act(async () => navigationRef.navigate('VinScanner'));
+
+    await act(async () => resize.resolve());
+    await waitForEmptyOutbox(engine);
+
+    expect(getCurrentRoute().name).toBe('VinScanner');
+  });
 });
 
 test('refuses choices that together break a pricing rule', async () => {
