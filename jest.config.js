@@ -20,6 +20,7 @@ function createProject(platform) {
       '<rootDir>/dev/package.json',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/unmountAfterEach.js'],
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   };
 }
