@@ -46,7 +46,7 @@ func ValidateVIN(normalizedVIN string, checkDigitOverride bool) error {
 	case normalizedVIN == "":
 		return apperror.Invalid("Enter the VIN.", apperror.Fields{"vin": "required"})
 	case vin.Validate(normalizedVIN) != nil:
-		return apperror.Invalid("A VIN has 17 letters and digits, with no I, O or Q.", apperror.Fields{"vin": "invalid"})
+		return vin.ErrInvalid
 	case !checkDigitOverride && !vin.HasValidCheckDigit(normalizedVIN):
 		return apperror.Invalid("The VIN's check digit doesn't match. Look for a typo.", apperror.Fields{"vin": "check_digit"})
 	default:
