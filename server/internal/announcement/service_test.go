@@ -125,5 +125,5 @@ func TestPublishItemRefusesBadImage(t *testing.T) {
 func TestPublishItemRefusesBlankTitle(t *testing.T) {
 	_, err := newFixture(t).service.PublishItem(t.Context(), Draft{Title: " ", Body: "Body"})
 
-	require.ErrorContains(t, err, "title:required")
+	testutil.RequireFieldError(t, err, "title", "required")
 }

@@ -28,7 +28,7 @@ func TestHashPasswordRefusesLengthOutOfRange(t *testing.T) {
 	} {
 		_, err := service.HashPassword("password", password)
 
-		require.ErrorContains(t, err, "password:"+expectedCode)
+		testutil.RequireFieldError(t, err, "password", expectedCode)
 	}
 }
 

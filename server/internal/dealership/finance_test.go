@@ -7,6 +7,7 @@ import (
 
 	"lotside/internal/api"
 	"lotside/internal/money"
+	"lotside/internal/testutil"
 )
 
 func buildFinanceDefaults() api.FinanceDefaults {
@@ -43,15 +44,15 @@ func TestNormalizeFinanceSettingsSortsTerms(t *testing.T) {
 }
 
 func TestValidateFinanceDefaultsNamesInvalidField(t *testing.T) {
-	for expected, changeDefaults := range map[string]func(*api.FinanceDefaults){
-		"defaultTermMonths:invalid":       func(defaults *api.FinanceDefaults) { defaults.FinanceSettings.DefaultTermMonths = 60 },
-		"tradeTaxCreditCap:required":      func(defaults *api.FinanceDefaults) { defaults.FinanceSettings.TradeTaxCreditCap = nil },
-		"defaultAprPct:too_many_decimals": func(defaults *api.FinanceDefaults) { defaults.FinanceSettings.DefaultAPRPct = 6.99999 },
-		"taxRatePct:too_many_decimals":    func(defaults *api.FinanceDefaults) { defaults.TaxRatePct = 8.18755 },
+	for expected, changeDefaults := range map[struct{ fieldName, code string }]func(*api.FinanceDefaults){
+		{"defaultTermMonths", "invalid"}:       func(defaults *api.FinanceDefaults) { defaults.FinanceSettings.DefaultTermMonths = 60 },
+		{"tradeTaxCreditCap", "required"}:      func(defaults *api.FinanceDefaults) { defaults.FinanceSettings.TradeTaxCreditCap = nil },
+		{"defaultAprPct", "too_many_decimals"}: func(defaults *api.FinanceDefaults) { defaults.FinanceSettings.DefaultAPRPct = 6.99999 },
+		{"taxRatePct", "too_many_decimals"}:    func(defaults *api.FinanceDefaults) { defaults.TaxRatePct = 8.18755 },
 	} {
 		defaults := buildFinanceDefaults()
 		changeDefaults(&defaults)
 
-		require.ErrorContains(t, validateFinanceDefaults(defaults), expected)
+		testutil.RequireFieldError(t, validateFinanceDefaults(defaults), expected.fieldName, expected.code)
 	}
 }

@@ -102,7 +102,7 @@ func TestLatitudeNeedsLongitude(t *testing.T) {
 	details := buildDetails()
 	details.Latitude = new(30.27)
 
-	require.ErrorContains(t, validateDetails(details), "longitude:required")
+	testutil.RequireFieldError(t, validateDetails(details), "longitude", "required")
 }
 
 func TestChangeNotifiesPhonesAndWebsite(t *testing.T) {
