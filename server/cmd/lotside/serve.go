@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"runtime"
 
 	"github.com/spf13/cobra"
 
@@ -42,6 +43,10 @@ func runServer(command *cobra.Command, _ []string, app *application.Application)
 	if err != nil {
 		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 	}
+	// The live heap is a few megabytes, so Go would collect it dozens of times a second. This
+	// untouched block raises the threshold without multiplying a large heap, as GOGC would.
+	defer runtime.KeepAlive(make([]byte, 20<<20))
+
 	slog.InfoContext(ctx, "server started", "address", listener.Addr().String())
 	defer slog.InfoContext(ctx, "server stopped")
 	return app.Serve(ctx, listener)
