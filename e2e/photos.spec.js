@@ -10,6 +10,9 @@ function getTile(page, index) {
 /** Holds the tile at `fromIndex` until it lifts, and drops it on the one at `toIndex`. */
 async function dragTile(page, fromIndex, toIndex) {
   const [source, target] = [getTile(page, fromIndex), getTile(page, toIndex)];
+  // The grid ignores a press until it has measured its cells and positioned them absolutely.
+  const sourceCell = page.locator('[style*="position: absolute"]', { has: source, hasNot: target });
+  await expect(sourceCell).toBeInViewport();
   await source.hover();
   const targetBox = await target.boundingBox();
   await page.mouse.down();
