@@ -42,7 +42,7 @@ test('reports a request with no response as offline', async () => {
   expect(onReachabilityChange).toHaveBeenCalledWith(false);
 });
 
-test('reports the token that got a 401', async () => {
+test('reports the token that received a 401', async () => {
   const { api, client, onUnauthorized } = createSubject();
   api.on('GET /me', () => respondWithError(401, { code: 'unauthorized' }));
 

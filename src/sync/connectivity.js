@@ -4,7 +4,7 @@ import { createOfflineError } from '../api/client';
 import { ignoreError } from './concurrency';
 
 /**
- * The device is online when the OS reports a network and the last request got a response, so a
+ * The device is online when the OS reports a network and the last request was answered, so a
  * connection that hangs counts as offline. While the server is unreachable, `sendProbe` runs with
  * backoff; like every request, it reports its outcome through `setServerReachable`.
  */

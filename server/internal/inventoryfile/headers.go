@@ -122,7 +122,7 @@ func splitHeaderUnit(header string) (name, unit string) {
 	return header, headerCurrencyPattern.FindString(header)
 }
 
-// couldBePrice reports whether the admin may want an unknown header, such as "Price alt.", as the price.
+// couldBePrice reports whether an unknown header, such as "Price alt.", is a candidate for the price.
 func couldBePrice(header string) bool {
 	return strings.Contains(foldHeader(header), "price")
 }
